@@ -1,0 +1,5 @@
+import type { PushMessage } from '../../../contracts/push';
+
+export interface PushSender {
+  send(message: PushMessage): Promise<void>;
+}

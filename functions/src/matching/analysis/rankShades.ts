@@ -1,0 +1,92 @@
+import { differenceCiede2000 } from 'culori';
+import type { ReferenceShade } from '../../services/ShadeAnalyzer';
+import type { ShadeFeatures, ShadeProfile } from './shadeProfile';
+
+/** The expected difference between two photos of one shade: `absolute + relative × magnitude`. */
+interface Tolerance {
+  absolute: number;
+  relative: number;
+}
+
+/** A camera's tone curve and saturation scale a feature, which gives the relative part. */
+const PROCESSING_GAIN = 0.12;
+
+export const FEATURE_TOLERANCES: Record<keyof ShadeFeatures, Tolerance> = {
+  lightness: { absolute: 0.2, relative: 0 },
+  warmth: { absolute: 0.06, relative: PROCESSING_GAIN },
+  tint: { absolute: 0.06, relative: PROCESSING_GAIN },
+  rootLightness: { absolute: 0.15, relative: PROCESSING_GAIN },
+  endLightness: { absolute: 0.15, relative: PROCESSING_GAIN },
+  warmthGradient: { absolute: 0.1, relative: PROCESSING_GAIN },
+  highlightContrast: { absolute: 0.05, relative: PROCESSING_GAIN },
+  highlightWarmth: { absolute: 0.05, relative: PROCESSING_GAIN },
+  streakiness: { absolute: 0.08, relative: PROCESSING_GAIN },
+};
+const FEATURE_NAMES = Object.keys(FEATURE_TOLERANCES) as (keyof ShadeFeatures)[];
+
+/** The distance at which a shade is as likely as the hair being in no shade of the catalog. */
+const UNLISTED_SHADE_DISTANCE = 7;
+/** Above 1 because the features are correlated, so their sum overstates the evidence. */
+const CONFIDENCE_TEMPERATURE = 1.25;
+/** A photo never replaces a check against the color ring. */
+const MAX_CONFIDENCE = 0.95;
+
+/** CIEDE2000 with kL = 2, which halves the weight of lightness and therefore of exposure. */
+const measureColorDifference = differenceCiede2000(2, 1, 1);
+const MAX_COLOR_DIFFERENCE = 16;
+
+export interface RankedShade {
+  shade: ReferenceShade;
+  distance: number;
+  confidence: number;
+}
+
+/** Sums a pseudo-Huber loss, so one feature that a shadow or a crop distorts cannot dominate. */
+function measureDistance(photo: ShadeFeatures, reference: ShadeFeatures): number {
+  return FEATURE_NAMES.reduce((distance, name) => {
+    const { absolute, relative } = FEATURE_TOLERANCES[name];
+    const magnitude = (Math.abs(photo[name]) + Math.abs(reference[name])) / 2;
+    const residual = (photo[name] - reference[name]) / (absolute + relative * magnitude);
+    return distance + Math.sqrt(1 + residual ** 2) - 1;
+  }, 0);
+}
+
+function computeLikelihood(distance: number): number {
+  return Math.exp(-distance / CONFIDENCE_TEMPERATURE);
+}
+
+/**
+ * Ranks `shades` by the distance to their closest reference. Confidence is a shade's share of the
+ * total likelihood, so it falls both with distance and with each close competitor.
+ */
+export function rankShades(photo: ShadeProfile, shades: readonly ReferenceShade[]): RankedShade[] {
+  const measuredShades = shades
+    .filter(shade => shade.profiles.length > 0)
+    .map(shade => ({
+      shade,
+      distance: Math.min(
+        ...shade.profiles.map(profile => measureDistance(photo.features, profile.features)),
+      ),
+    }))
+    .sort((first, second) => first.distance - second.distance);
+  const totalLikelihood = measuredShades.reduce(
+    (sum, { distance }) => sum + computeLikelihood(distance),
+    computeLikelihood(UNLISTED_SHADE_DISTANCE),
+  );
+  return measuredShades.map(({ shade, distance }) => ({
+    shade,
+    distance,
+    confidence: (MAX_CONFIDENCE * computeLikelihood(distance)) / totalLikelihood,
+  }));
+}
+
+/** Whether lighting could explain the color difference between `photo` and `shade`. */
+export function isWithinColorRange(photo: ShadeProfile, shade: ReferenceShade): boolean {
+  return shade.profiles.some(
+    ({ meanColor }) =>
+      measureColorDifference(
+        { mode: 'lab65', ...meanColor },
+        { mode: 'lab65', ...photo.meanColor },
+      ) <= MAX_COLOR_DIFFERENCE,
+  );
+}

@@ -101,7 +101,7 @@ export type ShadeDocument = z.infer<typeof shadeDocumentSchema>;
 
 /** `catalog/meta`: the content hash of each document by ID, so a phone fetches only changes. */
 export const catalogManifestSchema = z.object({
-  products: z.record(idSchema, z.string()),
-  shades: z.record(idSchema, z.string()),
+  products: z.record(idSchema, z.string()).default({}),
+  shades: z.record(idSchema, z.string()).default({}),
 });
 export type CatalogManifest = z.infer<typeof catalogManifestSchema>;

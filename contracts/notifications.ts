@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from './common';
+import { ORDER_STATUSES } from './orders';
+
+/** Decides the icon of a notification and the screen that it opens. */
+export const notificationKindSchema = z.enum([
+  ...ORDER_STATUSES,
+  'pro_approved',
+  'pro_update',
+  'salon_update',
+]);
+export type NotificationKind = z.infer<typeof notificationKindSchema>;
+
+/** `notifications/{id}`. The ID names the event, so each event is recorded once. */
+export const notificationSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  kind: notificationKindSchema,
+  orderId: idSchema.nullable(),
+  title: z.string(),
+  body: z.string(),
+  read: z.boolean(),
+  createdAt: timestampSchema,
+});
+export type Notification = z.infer<typeof notificationSchema>;

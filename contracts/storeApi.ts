@@ -7,6 +7,8 @@ import { PRO_ROLES } from './users';
 
 export const MAX_STORE_PAGE_SIZE = 250;
 
+export const IDEMPOTENCY_KEY_HEADER = 'idempotency-key';
+
 const dateTimeSchema = z.iso.datetime({ offset: true });
 
 /** Items are validated one at a time, so that a malformed item does not reject its page. */
@@ -37,8 +39,12 @@ export type LinkAccountRequest = z.infer<typeof linkAccountRequestSchema>;
 
 export const linkAccountResponseSchema = z.object({ customerId: idSchema });
 
+export const unlinkAccountResponseSchema = z.object({ customerId: idSchema });
+
 export const erasureRequestSchema = z.object({ email: z.email(), customerId: idSchema.nullable() });
 export type ErasureRequest = z.infer<typeof erasureRequestSchema>;
+
+export const erasureResponseSchema = z.object({ erasureId: idSchema });
 
 export const storeCheckoutRequestSchema = z.object({
   customerId: idSchema,

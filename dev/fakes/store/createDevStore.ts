@@ -1,0 +1,58 @@
+import path from 'node:path';
+import { serveStatic } from '@hono/node-server/serve-static';
+import { Hono, type Context } from 'hono';
+import { cors } from 'hono/cors';
+import { HTTPException } from 'hono/http-exception';
+import { z } from 'zod';
+import type { FaultRegistry } from '../faults';
+import { createApiRoutes } from './apiRoutes';
+import { createControlRoutes } from './controlRoutes';
+import { createStoreState, type DevStore, type DevStoreSettings } from './DevStore';
+
+const IMAGE_DIRECTORY = path.join(__dirname, '../../seed/images');
+const FONT_DIRECTORY = path.join(__dirname, '../../../src/assets/fonts');
+
+export function createDevStore({
+  faults,
+  ...settings
+}: DevStoreSettings & { faults: FaultRegistry }): { app: Hono; store: DevStore } {
+  const store = createStoreState(settings);
+  const app = new Hono()
+    .route('/api', createApiRoutes(store, faults))
+    .route('/control', createControlRoutes(store))
+    .route('/', createFileRoutes('/images', IMAGE_DIRECTORY))
+    .route('/', createFileRoutes('/fonts', FONT_DIRECTORY))
+    .onError(handleError);
+  return { app, store };
+}
+
+function createFileRoutes(urlPrefix: string, directory: string): Hono {
+  return new Hono().get(
+    `${urlPrefix}/*`,
+    cors(),
+    async (context, next) => {
+      await next();
+      if (context.res.ok) {
+        context.header('Cache-Control', 'public, max-age=86400');
+      }
+    },
+    serveStatic({
+      root: directory,
+      rewriteRequestPath: urlPath => urlPath.slice(urlPrefix.length),
+    }),
+  );
+}
+
+function handleError(error: Error, context: Context): Response {
+  if (error instanceof HTTPException) {
+    return error.getResponse();
+  }
+  if (error instanceof z.ZodError) {
+    return context.text(z.prettifyError(error), 400);
+  }
+  if (error instanceof SyntaxError) {
+    return context.text('The request body is not valid JSON.', 400);
+  }
+  console.error(error);
+  return context.text('Internal server error', 500);
+}

@@ -1,0 +1,78 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { DAY_MS } from '../../../contracts/durations';
+import { commonErrors } from '../../../contracts/errors';
+import {
+  DOWNLOAD_URL_LIFETIME_SECONDS,
+  getSalonPrefix,
+  getUploadPrefix,
+  getUserPrefix,
+  mediaErrors,
+  type MediaType,
+} from '../../../contracts/media';
+import { consumeRateLimit } from '../platform/rateLimit';
+import type { ServerServices } from '../services/ServerServices';
+
+export const MAX_DAILY_UPLOAD_COUNT = 200;
+
+function assertOwnUpload(userId: string, key: string): void {
+  if (!key.startsWith(getUploadPrefix(userId))) {
+    throw commonErrors.create('forbidden', `key is outside the upload prefix of user ${userId}`);
+  }
+}
+
+async function canDownload(firestore: Firestore, userId: string, key: string): Promise<boolean> {
+  if (key.startsWith(getUploadPrefix(userId)) || key.startsWith(getUserPrefix(userId))) {
+    return true;
+  }
+  const [, salonId = ''] = key.split('/');
+  if (!key.startsWith(getSalonPrefix(salonId))) {
+    return false;
+  }
+  const [user, salon] = await Promise.all([
+    firestore.doc(`users/${userId}`).get(),
+    firestore.doc(`salons/${salonId}`).get(),
+  ]);
+  const memberIds: string[] = salon.get('memberIds') ?? [];
+  return user.get('proStatus') === 'approved' && memberIds.includes(userId);
+}
+
+export async function handleCreateUploadUrl(
+  services: ServerServices,
+  userId: string,
+  { key, mediaType, byteCount }: { key: string; mediaType: MediaType; byteCount: number },
+): Promise<{ url: string }> {
+  assertOwnUpload(userId, key);
+  await consumeRateLimit(services, {
+    action: 'upload',
+    subject: userId,
+    maxCount: MAX_DAILY_UPLOAD_COUNT,
+    windowMs: DAY_MS,
+  }).catch((error: unknown) => {
+    // The text of `rate_limited` promises a wait of minutes, and this window is a day.
+    throw commonErrors.matches(error, 'rate_limited')
+      ? mediaErrors.create('upload_limit_reached', `User ${userId} reached the upload limit`)
+      : error;
+  });
+  return { url: await services.storage.createUploadUrl(key, mediaType, byteCount) };
+}
+
+export async function handleGetDownloadUrl(
+  { firestore, storage }: ServerServices,
+  userId: string,
+  { key }: { key: string },
+): Promise<{ url: string }> {
+  if (!(await canDownload(firestore, userId, key))) {
+    throw commonErrors.create('forbidden', `key is outside the prefixes of user ${userId}`);
+  }
+  return { url: await storage.createDownloadUrl(key, DOWNLOAD_URL_LIFETIME_SECONDS) };
+}
+
+export async function handleRemoveUpload(
+  { storage }: ServerServices,
+  userId: string,
+  { key }: { key: string },
+): Promise<Record<string, never>> {
+  assertOwnUpload(userId, key);
+  await storage.remove(key);
+  return {};
+}

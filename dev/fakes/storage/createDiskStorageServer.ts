@@ -6,8 +6,6 @@ import { injectFaults, type FaultRegistry } from '../faults';
 import { DiskBucket } from './DiskBucket';
 import { isRequestAuthorized } from './isRequestAuthorized';
 
-const PAGE_SIZE = 1000;
-
 function createXmlResponse(xml: string, status = 200): Response {
   return new Response(xml, { status, headers: { 'content-type': 'application/xml' } });
 }
@@ -20,14 +18,18 @@ function computeEtag(bytes: Buffer): string {
   return `"${createHash('md5').update(bytes).digest('hex')}"`;
 }
 
-/** The continuation token is the first key of the next page. */
-function listObjects(bucket: DiskBucket, prefix = '', continuationToken = ''): Response {
+/** Always applies `encoding-type=url`. The continuation token is the next page's first key. */
+function listObjects(bucket: DiskBucket, query: Record<string, string>): Response {
+  const { prefix = '', 'continuation-token': continuationToken = '' } = query;
+  const pageSize = Number(query['max-keys'] ?? 1000);
   const keys = bucket.listKeys().filter(key => key.startsWith(prefix) && key >= continuationToken);
-  const nextKey = keys[PAGE_SIZE];
+  const nextKey = keys[pageSize];
   const elements = [
     `<IsTruncated>${nextKey !== undefined}</IsTruncated>`,
     nextKey ? `<NextContinuationToken>${escapeXml(nextKey)}</NextContinuationToken>` : '',
-    ...keys.slice(0, PAGE_SIZE).map(key => `<Contents><Key>${escapeXml(key)}</Key></Contents>`),
+    ...keys
+      .slice(0, pageSize)
+      .map(key => `<Contents><Key>${encodeURIComponent(key)}</Key></Contents>`),
   ];
   return createXmlResponse(`<ListBucketResult>${elements.join('')}</ListBucketResult>`);
 }
@@ -70,9 +72,7 @@ export function createDiskStorageServer(options: {
     (await isRequestAuthorized(context.req)) ? next() : createErrorResponse('AccessDenied', 403),
   );
 
-  app.get('/', ({ req }) =>
-    listObjects(bucket, req.query('prefix'), req.query('continuation-token')),
-  );
+  app.get('/', ({ req }) => listObjects(bucket, req.query()));
 
   app.get('/:key{.+}', ({ req }) => getObject(bucket, req.param('key')));
 

@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 import type { Email } from './Mailer';
 
-const TAGLINE = 'Hair extensions for professionals';
+const TAGLINE = 'For hair professionals';
 
 // Mail clients ignore style sheets and web fonts, so the layout is tables with inline styles.
 const DISPLAY_FONT = "'Playfair Display',Georgia,'Times New Roman',serif";

@@ -8,9 +8,12 @@ const xmlParser = new XMLParser({
 
 const xmlSchema = z.string().transform((xml): unknown => xmlParser.parse(xml));
 
+/** With `encoding-type=url`, S3 encodes a space as `+`. */
+const encodedKeySchema = z.string().transform(key => decodeURIComponent(key.replaceAll('+', ' ')));
+
 const objectListSchema = z
   .object({
-    Contents: z.array(z.object({ Key: z.string() })).default([]),
+    Contents: z.array(z.object({ Key: encodedKeySchema })).default([]),
     IsTruncated: z.stringbool(),
     NextContinuationToken: z.string().optional(),
   })

@@ -24,6 +24,7 @@ export interface S3Settings {
   secretAccessKey: string;
   /** Applies to each request, including its retry and its response body. */
   timeoutMs?: number;
+  listPageSize?: number;
 }
 
 interface S3Request {
@@ -63,7 +64,13 @@ async function readObjectBody(response: Response): Promise<Buffer> {
 }
 
 export function createS3Storage(settings: S3Settings): ObjectStorage {
-  const { region, accessKeyId, secretAccessKey, timeoutMs = 10_000 } = settings;
+  const {
+    region,
+    accessKeyId,
+    secretAccessKey,
+    timeoutMs = 10_000,
+    listPageSize = 1000,
+  } = settings;
   const bucketUrl = settings.bucketUrl.replace(/\/$/, '');
   const bucketPath = new URL(bucketUrl).pathname;
   if (bucketPath === '/') {
@@ -100,7 +107,9 @@ export function createS3Storage(settings: S3Settings): ObjectStorage {
     const signal = AbortSignal.timeout(timeoutMs);
     try {
       const retry = { limit: 1, maxRetryAfter: 1000 };
-      return await parseResponse(await ky(url, { method, headers, body, signal, retry }));
+      return await parseResponse(
+        await ky(url, { method, headers, body, signal, retry, timeout: false }),
+      );
     } catch (error) {
       if (error instanceof AppError) {
         throw error;
@@ -110,6 +119,27 @@ export function createS3Storage(settings: S3Settings): ObjectStorage {
       }
       const reason = signal.aborted ? `timeout after ${timeoutMs} ms` : describeRequestError(error);
       throw commonErrors.create('storage_unavailable', `S3 ${method} failed: ${reason}`);
+    }
+  }
+
+  async function listKeys(prefix: string): Promise<string[]> {
+    const keys: string[] = [];
+    const query = new URLSearchParams({
+      'list-type': '2',
+      'encoding-type': 'url',
+      'max-keys': String(listPageSize),
+      prefix,
+    });
+    while (true) {
+      const { ListBucketResult: page } = await sendRequest(
+        { method: 'GET', url: `${bucketUrl}?${query}` },
+        async response => listReplySchema.parse(await response.text()),
+      );
+      keys.push(...page.Contents.map(object => object.Key));
+      if (!page.IsTruncated || !page.NextContinuationToken) {
+        return keys;
+      }
+      query.set('continuation-token', page.NextContinuationToken);
     }
   }
 
@@ -141,7 +171,11 @@ export function createS3Storage(settings: S3Settings): ObjectStorage {
       await sendRequest(
         { method: 'PUT', url: getObjectUrl(destinationKey), headers },
         async response => copyReplySchema.parse(await response.text()),
-      );
+      ).catch(async (error: unknown) => {
+        // Servers disagree on the error for a missing source: SeaweedFS answers 400, not 404.
+        const hasSource = (await listKeys(sourceKey)).includes(sourceKey);
+        throw hasSource ? error : commonErrors.create('not_found', 'sourceKey does not exist');
+      });
     },
 
     async remove(key) {
@@ -150,20 +184,6 @@ export function createS3Storage(settings: S3Settings): ObjectStorage {
       );
     },
 
-    async listKeys(prefix) {
-      const keys: string[] = [];
-      const query = new URLSearchParams({ 'list-type': '2', prefix });
-      while (true) {
-        const { ListBucketResult: page } = await sendRequest(
-          { method: 'GET', url: `${bucketUrl}?${query}` },
-          async response => listReplySchema.parse(await response.text()),
-        );
-        keys.push(...page.Contents.map(object => object.Key));
-        if (!page.IsTruncated || !page.NextContinuationToken) {
-          return keys;
-        }
-        query.set('continuation-token', page.NextContinuationToken);
-      }
-    },
+    listKeys,
   };
 }

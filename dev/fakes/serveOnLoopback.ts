@@ -1,0 +1,21 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { getRequestListener } from '@hono/node-server';
+import type { Hono } from 'hono';
+import { DEV_HOST, getLoopbackUrl } from '../addresses';
+
+export interface LoopbackServer {
+  url: string;
+  close(): void;
+}
+
+/** Serves `app` on a free port. `close` also drops requests that a `hang` fault holds open. */
+export async function serveOnLoopback(app: Hono): Promise<LoopbackServer> {
+  const server = createServer(getRequestListener(app.fetch, { overrideGlobalObjects: false }));
+  await once(server.listen(0, DEV_HOST), 'listening');
+  return {
+    url: getLoopbackUrl((server.address() as AddressInfo).port),
+    close: () => server.close().closeAllConnections(),
+  };
+}

@@ -8,9 +8,13 @@ import type { FaultRegistry } from '../faults';
 import { createApiRoutes } from './apiRoutes';
 import { createControlRoutes } from './controlRoutes';
 import { createStoreState, type DevStore, type DevStoreSettings } from './DevStore';
+import { createCheckoutRoutes } from './pages/checkoutRoutes';
+import { renderTrackingPage } from './pages/outcomePages';
 
 const IMAGE_DIRECTORY = path.join(__dirname, '../../seed/images');
+const STATIC_DIRECTORY = path.join(__dirname, 'pages/static');
 const FONT_DIRECTORY = path.join(__dirname, '../../../src/assets/fonts');
+const ONE_DAY_CACHE = 'public, max-age=86400';
 
 export function createDevStore({
   faults,
@@ -20,20 +24,25 @@ export function createDevStore({
   const app = new Hono()
     .route('/api', createApiRoutes(store, faults))
     .route('/control', createControlRoutes(store))
-    .route('/', createFileRoutes('/images', IMAGE_DIRECTORY))
-    .route('/', createFileRoutes('/fonts', FONT_DIRECTORY))
+    .route('/checkout', createCheckoutRoutes(store, faults))
+    .get('/tracking/:orderId', context =>
+      context.html(renderTrackingPage(store.orders.get(context.req.param('orderId')))),
+    )
+    .route('/', createFileRoutes('/images', IMAGE_DIRECTORY, ONE_DAY_CACHE))
+    .route('/', createFileRoutes('/fonts', FONT_DIRECTORY, ONE_DAY_CACHE))
+    .route('/', createFileRoutes('/static', STATIC_DIRECTORY, 'no-cache'))
     .onError(handleError);
   return { app, store };
 }
 
-function createFileRoutes(urlPrefix: string, directory: string): Hono {
+function createFileRoutes(urlPrefix: string, directory: string, cacheControl: string): Hono {
   return new Hono().get(
     `${urlPrefix}/*`,
     cors(),
     async (context, next) => {
       await next();
       if (context.res.ok) {
-        context.header('Cache-Control', 'public, max-age=86400');
+        context.header('Cache-Control', cacheControl);
       }
     },
     serveStatic({

@@ -3,7 +3,9 @@ import { getDevPorts, METRO_PORT } from '../addresses';
 
 /** Makes `127.0.0.1:port` on the Android device reach the same port on this computer. */
 function reversePort(port: number): void {
-  const { error, status, stderr } = spawnSync('adb', ['reverse', `tcp:${port}`, `tcp:${port}`], { encoding: 'utf8' });
+  const { error, status, stderr } = spawnSync('adb', ['reverse', `tcp:${port}`, `tcp:${port}`], {
+    encoding: 'utf8',
+  });
   if (status === 0) return;
   console.error(
     error

@@ -26,7 +26,9 @@ function assertNoDevModules(bundlePath: string): void {
   if (devModules.length > 0) {
     throw new Error(`${bundlePath} contains development modules: ${devModules.join(', ')}`);
   }
-  console.log(`${path.relative(PROJECT_ROOT, bundlePath)}: ${sources.length} modules, none from dev/ or tests/`);
+  console.log(
+    `${path.relative(PROJECT_ROOT, bundlePath)}: ${sources.length} modules, none from dev/ or tests/`,
+  );
 }
 
 function buildPhoneBundle(platform: 'android' | 'ios'): void {

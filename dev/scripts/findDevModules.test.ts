@@ -1,14 +1,19 @@
 import { findDevModules } from './findDevModules';
 
-const findInProject = sources => findDevModules(sources, '/project/functions/dist/index.js.map', '/project');
+const findInProject = sources =>
+  findDevModules(sources, '/project/functions/dist/index.js.map', '/project');
 
 describe('findDevModules', () => {
   it('finds a module by its absolute path', () => {
-    expect(findInProject(['/project/src/App.tsx', '/project/dev/addresses.ts'])).toEqual(['dev/addresses.ts']);
+    expect(findInProject(['/project/src/App.tsx', '/project/dev/addresses.ts'])).toEqual([
+      'dev/addresses.ts',
+    ]);
   });
 
   it('finds a module by its path relative to the source map', () => {
-    expect(findInProject(['../src/index.ts', '../../tests/support/fake.ts'])).toEqual(['tests/support/fake.ts']);
+    expect(findInProject(['../src/index.ts', '../../tests/support/fake.ts'])).toEqual([
+      'tests/support/fake.ts',
+    ]);
   });
 
   it('ignores the dev directory of a dependency', () => {

@@ -18,7 +18,7 @@ export interface ShadeDefinition {
 
 type ShadeRow = [code: string, name: string, root: string, end: string, highlight: string];
 
-/** Each family alternates light and dark shades, so adjacent products differ in color. */
+/** The order decides which shade each product shows first, so it mixes light and dark. */
 const SHADE_ROWS: Record<ShadeFamily, ShadeRow[]> = {
   solid: [
     ['2', 'Espresso', '#38241c', '#3b261d', '#442c21'],
@@ -87,3 +87,9 @@ export const SHADE_DEFINITIONS: ShadeDefinition[] = SHADE_FAMILIES.flatMap(famil
     imageName: name.toLowerCase().replaceAll(' ', '-'),
   })),
 );
+
+export function getShadeDefinition(code: string): ShadeDefinition {
+  const shade = SHADE_DEFINITIONS.find(candidate => candidate.code === code);
+  if (!shade) throw new Error(`No demo shade has the code "${code}".`);
+  return shade;
+}

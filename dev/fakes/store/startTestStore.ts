@@ -1,7 +1,3 @@
-import { once } from 'node:events';
-import type { Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { createAdaptorServer } from '@hono/node-server';
 import { Hono } from 'hono';
 import { WEBHOOK_SIGNATURE_HEADER, type StoreCheckout } from '../../../contracts/storeApi';
 import type { Line } from '../../../contracts/lines';
@@ -10,10 +6,10 @@ import {
   type HttpStoreClientSettings,
 } from '../../../functions/src/services/httpStoreClient';
 import type { StoreClient } from '../../../functions/src/services/StoreClient';
-import { DEV_HOST, getLoopbackUrl } from '../../addresses';
 import { createDemoCatalog } from '../../seed/catalog/createDemoCatalog';
 import type { DemoCatalog } from '../../seed/DemoCatalog';
 import { FaultRegistry } from '../faults';
+import { serveOnLoopback } from '../serveOnLoopback';
 import { createDevStore } from './createDevStore';
 import { DEV_STORE_API_KEY, DEV_STORE_WEBHOOK_SECRET } from './credentials';
 import { createStoreControl, type StoreControl } from './storeControl';
@@ -32,28 +28,13 @@ export interface TestStore {
   createClient(overrides: Partial<HttpStoreClientSettings>): StoreClient;
   /** Defaults to two packs of `variantId`. */
   openCheckout(lines?: Line[]): Promise<StoreCheckout>;
-  close(): Promise<void>;
-}
-
-/** Serves `app` on a free loopback port. */
-export async function startServer(
-  app: Pick<Hono, 'fetch'>,
-): Promise<Pick<TestStore, 'url' | 'close'>> {
-  const server = createAdaptorServer({ fetch: app.fetch }) as Server;
-  await once(server.listen(0, DEV_HOST), 'listening');
-  return {
-    url: getLoopbackUrl((server.address() as AddressInfo).port),
-    async close() {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
-  };
+  close(): void;
 }
 
 /** Starts a dev store of its own for one test, with a receiver that records webhooks. */
 export async function startTestStore(): Promise<TestStore> {
   const root = new Hono();
-  const { url, close } = await startServer(root);
+  const { url, close } = await serveOnLoopback(root);
   const catalog = createDemoCatalog({ imageBaseUrl: `${url}/images` });
   const faults = new FaultRegistry();
   const receivedWebhooks: TestStore['receivedWebhooks'] = [];

@@ -1,8 +1,9 @@
 import { createHmac } from 'node:crypto';
 import { inspect } from 'node:util';
 import { Hono } from 'hono';
+import { serveOnLoopback } from '../../../dev/fakes/serveOnLoopback';
 import { DEV_STORE_API_KEY, DEV_STORE_WEBHOOK_SECRET } from '../../../dev/fakes/store/credentials';
-import { startServer, startTestStore } from '../../../dev/fakes/store/startTestStore';
+import { startTestStore } from '../../../dev/fakes/store/startTestStore';
 
 const UNAVAILABLE = { code: 'store_unavailable' };
 const SHORT_TIMEOUT_MS = 2000;
@@ -152,7 +153,7 @@ describe('a store that breaks the protocol', () => {
   afterEach(() => server.close());
 
   async function createClientFor(handler) {
-    server = await startServer(new Hono().get('*', handler));
+    server = await serveOnLoopback(new Hono().get('*', handler));
     return store.createClient({ baseUrl: server.url, timeoutMs: SHORT_TIMEOUT_MS });
   }
 
@@ -186,7 +187,7 @@ describe('a store that breaks the protocol', () => {
       new Response('', { status: 429, headers: { 'Retry-After': '3600' } }),
       Response.json({ items: ['shade'], nextCursor: null }),
     ];
-    server = await startServer(new Hono().get('*', () => replies.shift()));
+    server = await serveOnLoopback(new Hono().get('*', () => replies.shift()));
 
     expect(await store.createClient({ baseUrl: server.url }).listShades()).toEqual(['shade']);
   });

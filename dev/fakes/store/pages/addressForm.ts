@@ -29,7 +29,9 @@ export const addressFormSchema = z
     city: textSchema.min(1, 'Enter the city.'),
     region: textSchema,
     postalCode: textSchema.toUpperCase(),
-    country: z.string().refine(code => Object.hasOwn(countries, code), 'Choose a country.'),
+    country: z
+      .string()
+      .refine(code => Object.hasOwn(countries, code), { error: 'Choose a country.', abort: true }),
   })
   .superRefine(({ country, region, postalCode }, context) => {
     if (country === 'US' && !findStateCode(region)) {

@@ -1,19 +1,9 @@
-import { convertRgbToLab65, convertRgbToLrgb } from 'culori';
+import { convertRgbToLab65 } from 'culori';
+import { convertToLogImage, selectRows, type LogImage } from './logImage';
+import { measureTexture } from './measureTexture';
 import type { PixelSample } from './photoDecoding';
 import { SHADE_PROFILE_VERSION, type ShadeProfile } from './shadeProfile';
-import { computeMean, sliceByFraction } from './statistics';
-
-/** Added to linear values, so that noise in the shadows does not dominate their logarithm. */
-const FLARE = 0.01;
-const LOG_LINEAR_BY_BYTE = Array.from({ length: 256 }, (_, byte) =>
-  Math.log(convertRgbToLrgb({ r: byte / 255, g: 0, b: 0 }).r + FLARE),
-);
-
-/** Horizontal distances in sample pixels. */
-const STRAND_OFFSET_PX = 3;
-const STREAK_OFFSET_PX = 14;
-/** Keeps `streakiness` finite for a flat swatch. */
-const CONTRAST_FLOOR = 0.02;
+import { computeMean, createQuantileLookup } from './statistics';
 
 interface LogColor {
   lightness: number;
@@ -21,63 +11,60 @@ interface LogColor {
   tint: number;
 }
 
+/** Mean colors of three lightness bands, without gaps between strands and without glare. */
 interface ZoneColors {
-  overall: LogColor;
+  /** The band that shine affects least. */
   dark: LogColor;
+  middle: LogColor;
+  /** The band that shadows affect least. */
   light: LogColor;
 }
 
-function convertToLogColors({ width, height, data }: PixelSample): LogColor[] {
-  const readChannel = (byteIndex: number): number => LOG_LINEAR_BY_BYTE[data[byteIndex] ?? 0] ?? 0;
-  return Array.from({ length: width * height }, (_, pixelIndex) => {
-    const red = readChannel(pixelIndex * 3);
-    const green = readChannel(pixelIndex * 3 + 1);
-    const blue = readChannel(pixelIndex * 3 + 2);
-    return {
-      lightness: (red + 2 * green + blue) / 4,
-      warmth: red - blue,
-      tint: green - (red + blue) / 2,
-    };
-  });
-}
-
-function averageColors(colors: readonly LogColor[]): LogColor {
-  return {
-    lightness: computeMean(colors.map(color => color.lightness)),
-    warmth: computeMean(colors.map(color => color.warmth)),
-    tint: computeMean(colors.map(color => color.tint)),
-  };
-}
-
-/** The bands leave out the darkest pixels (gaps between strands) and the lightest (glare). */
-function measureZone(pixels: readonly LogColor[], start: number, end: number): ZoneColors {
-  const byLightness = sliceByFraction(pixels, start, end).sort(
-    (first, second) => first.lightness - second.lightness,
-  );
-  return {
-    overall: averageColors(sliceByFraction(byLightness, 0.2, 0.9)),
-    dark: averageColors(sliceByFraction(byLightness, 0.05, 0.35)),
-    light: averageColors(sliceByFraction(byLightness, 0.65, 0.95)),
-  };
-}
-
-/** Returns the mean lightness difference between pixels that are `offset` columns apart. */
-function measureContrast(pixels: readonly LogColor[], width: number, offset: number): number {
-  const differences: number[] = [];
-  pixels.forEach((pixel, index) => {
-    const neighbor = pixels[index + offset];
-    if (neighbor && (index % width) + offset < width) {
-      differences.push(Math.abs(neighbor.lightness - pixel.lightness));
+function averageBand(zone: LogImage, minLightness: number, maxLightness: number): LogColor {
+  const sum = { lightness: 0, warmth: 0, tint: 0 };
+  let count = 0;
+  zone.lightness.forEach((lightness, index) => {
+    if (lightness >= minLightness && lightness <= maxLightness) {
+      sum.lightness += lightness;
+      sum.warmth += zone.warmth[index] ?? 0;
+      sum.tint += zone.tint[index] ?? 0;
+      count += 1;
     }
   });
-  return computeMean(differences) + CONTRAST_FLOOR;
+  return { lightness: sum.lightness / count, warmth: sum.warmth / count, tint: sum.tint / count };
 }
 
-function measureMeanColor({ data }: PixelSample): ShadeProfile['meanColor'] {
-  const averageChannel = (channel: number): number =>
-    data.reduce((sum, byte, index) => (index % 3 === channel ? sum + byte : sum), 0) /
-    (data.length / 3) /
-    255;
+function measureZone(image: LogImage, start: number, end: number): ZoneColors {
+  const zone = selectRows(image, start, end);
+  const getQuantile = createQuantileLookup(zone.lightness);
+  return {
+    dark: averageBand(zone, getQuantile(0.05), getQuantile(0.35)),
+    middle: averageBand(zone, getQuantile(0.2), getQuantile(0.9)),
+    light: averageBand(zone, getQuantile(0.65), getQuantile(0.95)),
+  };
+}
+
+function averageZones(zones: ZoneColors[]): ZoneColors {
+  const averageColors = (band: keyof ZoneColors): LogColor => ({
+    lightness: computeMean(zones.map(zone => zone[band].lightness)),
+    warmth: computeMean(zones.map(zone => zone[band].warmth)),
+    tint: computeMean(zones.map(zone => zone[band].tint)),
+  });
+  return {
+    dark: averageColors('dark'),
+    middle: averageColors('middle'),
+    light: averageColors('light'),
+  };
+}
+
+function measureMeanColor({ width, height, data }: PixelSample): ShadeProfile['meanColor'] {
+  const averageChannel = (channelIndex: number): number => {
+    let sum = 0;
+    for (let index = channelIndex; index < data.length; index += 3) {
+      sum += data[index] ?? 0;
+    }
+    return sum / (width * height) / 255;
+  };
   const { l, a, b } = convertRgbToLab65({
     r: averageChannel(0),
     g: averageChannel(1),
@@ -88,31 +75,30 @@ function measureMeanColor({ data }: PixelSample): ShadeProfile['meanColor'] {
 
 /** Expects the roots at the top of `sample`. */
 export function measureProfile(sample: PixelSample): ShadeProfile {
-  const pixels = convertToLogColors(sample);
-  const roots = measureZone(pixels, 0, 0.2);
-  const upperLengths = measureZone(pixels, 0.2, 0.45);
-  const lowerLengths = measureZone(pixels, 0.45, 0.7);
-  const ends = measureZone(pixels, 0.7, 1);
-
-  const midLengths = averageColors([upperLengths.overall, lowerLengths.overall]);
-  const zonesBelowRoots = [upperLengths, lowerLengths, ends];
-  const dark = averageColors(zonesBelowRoots.map(zone => zone.dark));
-  const light = averageColors(zonesBelowRoots.map(zone => zone.light));
+  const image = convertToLogImage(sample);
+  const roots = measureZone(image, 0, 0.1);
+  const transition = measureZone(image, 0.1, 0.2);
+  const upperLengths = measureZone(image, 0.2, 0.45);
+  const lowerLengths = measureZone(image, 0.45, 0.7);
+  const ends = measureZone(image, 0.7, 1);
+  const midLengths = averageZones([upperLengths, lowerLengths]);
+  const lengths = averageZones([upperLengths, lowerLengths, ends]);
 
   return {
     version: SHADE_PROFILE_VERSION,
     meanColor: measureMeanColor(sample),
     features: {
-      ...averageColors(zonesBelowRoots.map(zone => zone.overall)),
-      rootLightness: roots.overall.lightness - midLengths.lightness,
-      endLightness: ends.overall.lightness - midLengths.lightness,
-      warmthGradient: ends.overall.warmth - roots.overall.warmth,
-      highlightContrast: light.lightness - dark.lightness,
-      highlightWarmth: light.warmth - dark.warmth,
-      streakiness: Math.log(
-        measureContrast(pixels, sample.width, STREAK_OFFSET_PX) /
-          measureContrast(pixels, sample.width, STRAND_OFFSET_PX),
-      ),
+      lightness: lengths.light.lightness,
+      warmth: lengths.middle.warmth,
+      tint: lengths.middle.tint,
+      rootLightness: roots.dark.lightness - midLengths.dark.lightness,
+      transitionLightness: transition.dark.lightness - midLengths.dark.lightness,
+      endLightness: ends.middle.lightness - midLengths.middle.lightness,
+      rootWarmth: averageZones([roots, transition]).middle.warmth - midLengths.middle.warmth,
+      endWarmth: ends.middle.warmth - midLengths.middle.warmth,
+      highlightContrast: lengths.light.lightness - lengths.dark.lightness,
+      highlightWarmth: lengths.light.warmth - lengths.dark.warmth,
+      ...measureTexture(selectRows(image, 0.2, 1)),
     },
   };
 }

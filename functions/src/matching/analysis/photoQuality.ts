@@ -1,5 +1,5 @@
 import type { PixelSample } from './photoDecoding';
-import { computeQuantile } from './statistics';
+import { computeMedian, createQuantileLookup } from './statistics';
 
 /** Black hair is dark but has shine, so underexposure is judged by the brightest 1% of pixels. */
 const MIN_HIGHLIGHT_LUMA = 22;
@@ -11,8 +11,8 @@ const BLOCK_SIDE_PX = 12;
 const NOISE_ENERGY = 1;
 const MIN_STRAND_COHERENCE = 0.45;
 
-function convertToLuma({ width, height, data }: PixelSample): number[] {
-  return Array.from({ length: width * height }, (_, pixelIndex) => {
+function convertToLuma({ width, height, data }: PixelSample): Float32Array {
+  return new Float32Array(width * height).map((_, pixelIndex) => {
     const red = data[pixelIndex * 3] ?? 0;
     const green = data[pixelIndex * 3 + 1] ?? 0;
     const blue = data[pixelIndex * 3 + 2] ?? 0;
@@ -22,7 +22,7 @@ function convertToLuma({ width, height, data }: PixelSample): number[] {
 
 export function findExposureProblem(sample: PixelSample): 'too_dark' | 'blown_out' | null {
   const luma = convertToLuma(sample);
-  if (computeQuantile(luma, 0.99) < MIN_HIGHLIGHT_LUMA) {
+  if (createQuantileLookup(luma)(0.99) < MIN_HIGHLIGHT_LUMA) {
     return 'too_dark';
   }
   const clippedCount = luma.filter(value => value >= CLIPPED_LUMA).length;
@@ -30,7 +30,7 @@ export function findExposureProblem(sample: PixelSample): 'too_dark' | 'blown_ou
 }
 
 /** Structure tensor coherence of one block: 1 for parallel lines at any angle, 0 for none. */
-function measureCoherence(luma: number[], width: number, left: number, top: number): number {
+function measureCoherence(luma: Float32Array, width: number, left: number, top: number): number {
   let sumXX = 0;
   let sumYY = 0;
   let sumXY = 0;
@@ -56,5 +56,5 @@ export function hasStrandTexture(sample: PixelSample): boolean {
       coherences.push(measureCoherence(luma, sample.width, left, top));
     }
   }
-  return computeQuantile(coherences, 0.5) >= MIN_STRAND_COHERENCE;
+  return computeMedian(coherences) >= MIN_STRAND_COHERENCE;
 }

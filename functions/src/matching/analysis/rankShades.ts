@@ -11,21 +11,26 @@ interface Tolerance {
 /** A camera's tone curve and saturation scale a feature, which gives the relative part. */
 const PROCESSING_GAIN = 0.12;
 
-export const FEATURE_TOLERANCES: Record<keyof ShadeFeatures, Tolerance> = {
-  lightness: { absolute: 0.2, relative: 0 },
+const FEATURE_TOLERANCES: Record<keyof ShadeFeatures, Tolerance> = {
+  lightness: { absolute: 0.1, relative: PROCESSING_GAIN },
   warmth: { absolute: 0.06, relative: PROCESSING_GAIN },
   tint: { absolute: 0.06, relative: PROCESSING_GAIN },
-  rootLightness: { absolute: 0.15, relative: PROCESSING_GAIN },
-  endLightness: { absolute: 0.15, relative: PROCESSING_GAIN },
-  warmthGradient: { absolute: 0.1, relative: PROCESSING_GAIN },
+  rootLightness: { absolute: 0.2, relative: PROCESSING_GAIN },
+  transitionLightness: { absolute: 0.2, relative: PROCESSING_GAIN },
+  endLightness: { absolute: 0.2, relative: PROCESSING_GAIN },
+  rootWarmth: { absolute: 0.07, relative: PROCESSING_GAIN },
+  endWarmth: { absolute: 0.07, relative: PROCESSING_GAIN },
   highlightContrast: { absolute: 0.05, relative: PROCESSING_GAIN },
   highlightWarmth: { absolute: 0.05, relative: PROCESSING_GAIN },
   streakiness: { absolute: 0.08, relative: PROCESSING_GAIN },
+  // A gain adds a constant to the logarithm of a range, so these have no relative part.
+  warmthSpread: { absolute: 0.2, relative: 0 },
+  tintSpread: { absolute: 0.2, relative: 0 },
 };
 const FEATURE_NAMES = Object.keys(FEATURE_TOLERANCES) as (keyof ShadeFeatures)[];
 
 /** The distance at which a shade is as likely as the hair being in no shade of the catalog. */
-const UNLISTED_SHADE_DISTANCE = 7;
+const UNLISTED_SHADE_DISTANCE = 9;
 /** Above 1 because the features are correlated, so their sum overstates the evidence. */
 const CONFIDENCE_TEMPERATURE = 1.25;
 /** A photo never replaces a check against the color ring. */

@@ -3,28 +3,29 @@ import { z } from 'zod';
 /** Increment when a measurement changes, so that catalog sync measures the references again. */
 export const SHADE_PROFILE_VERSION = 1;
 
-/**
- * The features are logarithms of linear RGB. Exposure and white balance multiply the channels, so
- * they shift `lightness`, `warmth` and `tint` and cancel in every other feature.
- */
+/** In the units of `LogImage`. Exposure and white balance shift only the first three features. */
 const shadeFeaturesSchema = z.object({
   lightness: z.number(),
-  /** Red relative to blue. */
   warmth: z.number(),
-  /** Green relative to red and blue. */
   tint: z.number(),
-  /** Lightness of the roots minus that of the mid-lengths. */
+
+  // Each of these is a zone's value minus that of the mid-lengths.
   rootLightness: z.number(),
-  /** Lightness of the ends minus that of the mid-lengths. */
+  transitionLightness: z.number(),
   endLightness: z.number(),
-  /** Warmth of the ends minus that of the roots. */
-  warmthGradient: z.number(),
+  rootWarmth: z.number(),
+  endWarmth: z.number(),
+
   /** Lightness of the light strands minus that of the dark strands. */
   highlightContrast: z.number(),
   /** Warmth of the light strands minus that of the dark strands. */
   highlightWarmth: z.number(),
-  /** Contrast between wide sections relative to that between adjacent strands. */
+  /** Log ratio of the contrast between wide sections to that between adjacent strands. */
   streakiness: z.number(),
+  /** Log range of warmth across the strands. A blend of tones raises it more than shadows do. */
+  warmthSpread: z.number(),
+  /** Log range of tint across the strands. */
+  tintSpread: z.number(),
 });
 export type ShadeFeatures = z.infer<typeof shadeFeaturesSchema>;
 

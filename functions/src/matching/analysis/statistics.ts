@@ -1,13 +1,17 @@
-export function computeMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
+export function computeMean(values: readonly number[] | Float32Array): number {
+  let sum = 0;
+  for (const value of values) {
+    sum += value;
+  }
+  return sum / values.length;
 }
 
-/** Returns the nearest-rank quantile at `fraction`, from 0 to 1, or NaN for no values. */
-export function computeQuantile(values: readonly number[], fraction: number): number {
-  return Float64Array.from(values).sort()[Math.round((values.length - 1) * fraction)] ?? NaN;
+/** Sorts `values` once and returns the nearest-rank quantile for any `fraction` from 0 to 1. */
+export function createQuantileLookup(values: ArrayLike<number>): (fraction: number) => number {
+  const sortedValues = new Float32Array(values).sort();
+  return fraction => sortedValues[Math.round((sortedValues.length - 1) * fraction)] ?? NaN;
 }
 
-/** `start` and `end` are fractions of the length of `items`, from 0 to 1. */
-export function sliceByFraction<Item>(items: readonly Item[], start: number, end: number): Item[] {
-  return items.slice(Math.round(items.length * start), Math.round(items.length * end));
+export function computeMedian(values: ArrayLike<number>): number {
+  return createQuantileLookup(values)(0.5);
 }

@@ -3,7 +3,7 @@ import { analysisErrors } from './analysisErrors';
 import { measureProfile } from './measureProfile';
 import { preparePhoto, samplePixels } from './photoDecoding';
 import { findExposureProblem, hasStrandTexture } from './photoQuality';
-import { isWithinColorRange, rankShades } from './rankShades';
+import { MAX_MATCH_DISTANCE, rankShades } from './rankShades';
 import { requestVisionVerdict, type VisionProviderSettings } from './visionProvider';
 
 const SUGGESTION_COUNT = 3;
@@ -27,8 +27,7 @@ async function analyzePhoto(
     return { outcome: 'no_match', cause: exposureProblem };
   }
 
-  const profile = measureProfile(sample);
-  const shortlist = rankShades(profile, shades).slice(0, SHORTLIST_LENGTH);
+  const shortlist = rankShades(measureProfile(sample), shades).slice(0, SHORTLIST_LENGTH);
   const shortlistedShades = shortlist.map(({ shade }) => shade);
   const verdict = visionProvider
     ? await requestVisionVerdict(visionProvider, preparedJpeg, shortlistedShades)
@@ -40,7 +39,7 @@ async function analyzePhoto(
   const selection = shortlist
     .filter(({ shade }) => verdict.shadeCodes.includes(shade.code))
     .slice(0, SUGGESTION_COUNT);
-  if (!selection.some(({ shade }) => isWithinColorRange(profile, shade))) {
+  if (selection.every(({ distance }) => distance > MAX_MATCH_DISTANCE)) {
     return { outcome: 'no_match', cause: 'far_from_every_shade' };
   }
   return {

@@ -29,16 +29,22 @@ const FEATURE_TOLERANCES: Record<keyof ShadeFeatures, Tolerance> = {
 };
 const FEATURE_NAMES = Object.keys(FEATURE_TOLERANCES) as (keyof ShadeFeatures)[];
 
+/** CIEDE2000 with kL = 2, which halves the weight of lightness and therefore of exposure. */
+const measureColorDifference = differenceCiede2000(2, 1, 1);
+/** The color difference that lighting can explain. Any excess is added to the distance. */
+const LIGHTING_COLOR_DIFFERENCE = 12;
+
 /** The distance at which a shade is as likely as the hair being in no shade of the catalog. */
-const UNLISTED_SHADE_DISTANCE = 9;
-/** Above 1 because the features are correlated, so their sum overstates the evidence. */
-const CONFIDENCE_TEMPERATURE = 1.25;
+const UNLISTED_SHADE_DISTANCE = 8;
+/** Beyond this distance, confidence is below about 1%. */
+export const MAX_MATCH_DISTANCE = 15;
 /** A photo never replaces a check against the color ring. */
 const MAX_CONFIDENCE = 0.95;
 
-/** CIEDE2000 with kL = 2, which halves the weight of lightness and therefore of exposure. */
-const measureColorDifference = differenceCiede2000(2, 1, 1);
-const MAX_COLOR_DIFFERENCE = 16;
+/** Above 1 because the features are correlated, so their sum overstates the evidence. */
+const BASE_TEMPERATURE = 1.25;
+/** Below this CIELAB lightness, the temperature rises linearly to four times its base. */
+const DARK_PHOTO_LIGHTNESS = 25;
 
 export interface RankedShade {
   shade: ReferenceShade;
@@ -47,7 +53,7 @@ export interface RankedShade {
 }
 
 /** Sums a pseudo-Huber loss, so one feature that a shadow or a crop distorts cannot dominate. */
-function measureDistance(photo: ShadeFeatures, reference: ShadeFeatures): number {
+function measureFeatureDistance(photo: ShadeFeatures, reference: ShadeFeatures): number {
   return FEATURE_NAMES.reduce((distance, name) => {
     const { absolute, relative } = FEATURE_TOLERANCES[name];
     const magnitude = (Math.abs(photo[name]) + Math.abs(reference[name])) / 2;
@@ -56,8 +62,21 @@ function measureDistance(photo: ShadeFeatures, reference: ShadeFeatures): number
   }, 0);
 }
 
-function computeLikelihood(distance: number): number {
-  return Math.exp(-distance / CONFIDENCE_TEMPERATURE);
+function measureDistance(photo: ShadeProfile, reference: ShadeProfile): number {
+  const colorDifference = measureColorDifference(
+    { mode: 'lab65', ...reference.meanColor },
+    { mode: 'lab65', ...photo.meanColor },
+  );
+  return (
+    measureFeatureDistance(photo.features, reference.features) +
+    Math.max(0, colorDifference - LIGHTING_COLOR_DIFFERENCE)
+  );
+}
+
+/** Near black, shades differ by a few 8-bit levels, which sensor noise and flare also produce. */
+function computeTemperature(photo: ShadeProfile): number {
+  const darkness = Math.max(0, 1 - photo.meanColor.l / DARK_PHOTO_LIGHTNESS);
+  return BASE_TEMPERATURE * (1 + 3 * darkness);
 }
 
 /**
@@ -69,11 +88,12 @@ export function rankShades(photo: ShadeProfile, shades: readonly ReferenceShade[
     .filter(shade => shade.profiles.length > 0)
     .map(shade => ({
       shade,
-      distance: Math.min(
-        ...shade.profiles.map(profile => measureDistance(photo.features, profile.features)),
-      ),
+      distance: Math.min(...shade.profiles.map(profile => measureDistance(photo, profile))),
     }))
     .sort((first, second) => first.distance - second.distance);
+
+  const temperature = computeTemperature(photo);
+  const computeLikelihood = (distance: number): number => Math.exp(-distance / temperature);
   const totalLikelihood = measuredShades.reduce(
     (sum, { distance }) => sum + computeLikelihood(distance),
     computeLikelihood(UNLISTED_SHADE_DISTANCE),
@@ -83,15 +103,4 @@ export function rankShades(photo: ShadeProfile, shades: readonly ReferenceShade[
     distance,
     confidence: (MAX_CONFIDENCE * computeLikelihood(distance)) / totalLikelihood,
   }));
-}
-
-/** Whether lighting could explain the color difference between `photo` and `shade`. */
-export function isWithinColorRange(photo: ShadeProfile, shade: ReferenceShade): boolean {
-  return shade.profiles.some(
-    ({ meanColor }) =>
-      measureColorDifference(
-        { mode: 'lab65', ...meanColor },
-        { mode: 'lab65', ...photo.meanColor },
-      ) <= MAX_COLOR_DIFFERENCE,
-  );
 }

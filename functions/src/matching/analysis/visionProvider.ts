@@ -75,17 +75,20 @@ export async function requestVisionVerdict(
   jpeg: Uint8Array,
   shortlist: Shortlist,
 ): Promise<VisionVerdict> {
+  const signal = AbortSignal.timeout(timeoutMs);
   try {
     const response = await ky.post('chat/completions', {
       prefixUrl: baseUrl,
       headers: apiKey ? { authorization: `Bearer ${apiKey}` } : {},
       json: buildRequestBody(model, jpeg, shortlist),
       retry: { limit: 1, methods: ['post'] },
-      // ky's timeout stops at the response headers. The signal also covers Retry-After and the body.
+      // ky's timeout stops at the response headers, so the signal sets the deadline instead.
       timeout: false,
-      signal: AbortSignal.timeout(timeoutMs),
+      signal,
     });
-    return parseVerdict(await response.json());
+    // Once ky's request is garbage collected, the signal no longer aborts response.json().
+    const body = response.body?.pipeThrough(new TransformStream(), { signal });
+    return parseVerdict(await new Response(body).json());
   } catch (error) {
     // Only the message is kept: a ky error holds the request, with the API key and the photo.
     throw analysisErrors.create(

@@ -4,6 +4,7 @@ import type { LicenseRegistry } from './LicenseRegistry';
 import type { Mailer } from './Mailer';
 import type { ObjectStorage } from './ObjectStorage';
 import type { PushSender } from './PushSender';
+import type { ShadeAnalyzer } from './ShadeAnalyzer';
 import type { StoreClient } from './StoreClient';
 
 export interface ServerServices {
@@ -14,6 +15,7 @@ export interface ServerServices {
   storage: ObjectStorage;
   licenseRegistry: LicenseRegistry;
   pushSender: PushSender;
+  shadeAnalyzer: ShadeAnalyzer;
   /** The HMAC key for sign-in codes and rate limit subjects. */
   hashKey: string;
 }

@@ -1,0 +1,7 @@
+import type { FunctionGroup } from '../platform/FunctionGroup';
+import type { GetServices } from '../services/ServerServices';
+
+export function createSalonFunctions(getServices: GetServices): FunctionGroup {
+  void getServices;
+  return {};
+}

@@ -1,0 +1,3 @@
+export function PushOffer(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PushSettingRow(): null {
+  return null;
+}

@@ -1,0 +1,62 @@
+import { doc, getDocFromServer, onSnapshot, type Firestore } from 'firebase/firestore';
+import { createStore, type StoreApi } from 'zustand';
+import { hasProAccess, userSchema, type User } from '../../../contracts/users';
+import { parseDocument } from '../firebase/documents';
+import type { DeviceStorage, StoredValue } from '../storage/DeviceStorage';
+
+/** `retail` is signed in without Pro Access. `pro` is approved and linked in the store. */
+export type Access = 'guest' | 'retail' | 'pro';
+
+export interface UserState {
+  /** `null` for a guest, and for a signed-in user whose document has never been received. */
+  user: User | null;
+  access: Access;
+}
+
+export interface UserStore extends StoreApi<UserState> {
+  /** Follows the user's document until the returned function is called. */
+  listen(): () => void;
+}
+
+const STORED_USER: StoredValue<User> = { name: 'user', formatVersion: 1, schema: userSchema };
+
+function toSignedInState(user: User | null): UserState {
+  return { user, access: user && hasProAccess(user) ? 'pro' : 'retail' };
+}
+
+export async function openUserStore(
+  firestore: Firestore,
+  storage: DeviceStorage,
+  { userId, isNewSignIn }: { userId: string | null; isNewSignIn: boolean },
+): Promise<UserStore> {
+  if (userId === null) {
+    return {
+      ...createStore<UserState>(() => ({ user: null, access: 'guest' })),
+      listen: () => () => {},
+    };
+  }
+  const reference = doc(firestore, 'users', userId);
+  // Waiting at sign-in keeps a professional from seeing a locked screen first.
+  const initialUser = isNewSignIn
+    ? await getDocFromServer(reference)
+        .then(snapshot => parseDocument(snapshot, userSchema))
+        .catch(() => null)
+    : await storage.read(STORED_USER);
+  const store = createStore<UserState>(() => toSignedInState(initialUser));
+
+  function listen(): () => void {
+    return onSnapshot(
+      reference,
+      snapshot => {
+        if (snapshot.exists()) {
+          const user = parseDocument(snapshot, userSchema);
+          store.setState(toSignedInState(user));
+          storage.writeCache(STORED_USER, user);
+        }
+      },
+      // Sign-out revokes the read before the listener is removed.
+      () => {},
+    );
+  }
+  return { ...store, listen };
+}

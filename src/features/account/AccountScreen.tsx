@@ -1,0 +1,4 @@
+export function AccountScreen(props: { pendingEditCount: number }): null {
+  void props;
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CheckoutRecovery(): null {
+  return null;
+}

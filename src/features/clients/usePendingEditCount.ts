@@ -1,0 +1,3 @@
+export function usePendingEditCount(): number {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function ColorMatchScreen(): null {
+  return null;
+}

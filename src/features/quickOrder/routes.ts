@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../../core/navigation';
+
+export type QuickOrderRoutes = {
+  PasteList: undefined;
+};
+
+export const quickOrderScreens: Partial<ScreenMap<QuickOrderRoutes>> = {};

@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../../core/navigation';
+
+export type SalonRoutes = {
+  Salon: undefined;
+};
+
+export const salonScreens: Partial<ScreenMap<SalonRoutes>> = {};

@@ -1,0 +1,3 @@
+export function ReorderCard(): null {
+  return null;
+}

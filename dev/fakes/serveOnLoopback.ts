@@ -10,10 +10,10 @@ export interface LoopbackServer {
   close(): void;
 }
 
-/** Serves `app` on a free port. `close` also drops requests that a `hang` fault holds open. */
-export async function serveOnLoopback(app: Hono): Promise<LoopbackServer> {
+/** Serves `app` on `port`, or on a free one. `close` also drops requests that a `hang` fault holds open. */
+export async function serveOnLoopback(app: Hono, port = 0): Promise<LoopbackServer> {
   const server = createServer(getRequestListener(app.fetch, { overrideGlobalObjects: false }));
-  await once(server.listen(0, DEV_HOST), 'listening');
+  await once(server.listen(port, DEV_HOST), 'listening');
   return {
     url: getLoopbackUrl((server.address() as AddressInfo).port),
     close: () => server.close().closeAllConnections(),

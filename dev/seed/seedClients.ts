@@ -1,0 +1,6 @@
+import type { ServerServices } from '../../functions/src/services/ServerServices';
+import type { SeededUsers } from './SeededUsers';
+
+export async function seedClients(services: ServerServices, users: SeededUsers): Promise<void> {
+  void [services, users];
+}

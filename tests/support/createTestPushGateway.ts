@@ -1,0 +1,5 @@
+import { FakePushGateway } from '../../dev/fakes/push/FakePushGateway';
+
+export function createTestPushGateway() {
+  return new FakePushGateway();
+}

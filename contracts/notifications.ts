@@ -23,3 +23,4 @@ export const notificationSchema = z.object({
   createdAt: timestampSchema,
 });
 export type Notification = z.infer<typeof notificationSchema>;
+export type NewNotification = Omit<Notification, 'read'>;

@@ -1,8 +1,21 @@
+import type { Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import type { Notification } from '../../../contracts/notifications';
+import type { NewNotification } from '../../../contracts/notifications';
 import { createDocumentOnce } from '../platform/documents';
 import { getUser } from '../platform/users';
 import type { ServerServices } from '../services/ServerServices';
+
+/** Adds the notification to the history. Returns false when its `id` is already recorded. */
+export function recordNotification(
+  firestore: Firestore,
+  { id, createdAt, ...content }: NewNotification,
+): Promise<boolean> {
+  return createDocumentOnce(firestore.doc(`notifications/${id}`), {
+    ...content,
+    read: false,
+    createdAt: new Date(createdAt),
+  });
+}
 
 /**
  * Records the notification and, when the user opted in, pushes it. Safe to call again: a second
@@ -10,16 +23,12 @@ import type { ServerServices } from '../services/ServerServices';
  */
 export async function notifyUser(
   { firestore, pushSender }: ServerServices,
-  { id, createdAt, ...content }: Omit<Notification, 'read'>,
+  notification: NewNotification,
 ): Promise<void> {
-  const user = await getUser(firestore, content.userId);
-  const isNew = await createDocumentOnce(firestore.doc(`notifications/${id}`), {
-    ...content,
-    read: false,
-    createdAt: new Date(createdAt),
-  });
+  const { id, userId, orderId, title, body } = notification;
+  const user = await getUser(firestore, userId);
+  const isNew = await recordNotification(firestore, notification);
   if (isNew && user.pushOptIn) {
-    const { userId, orderId, title, body } = content;
     await pushSender
       .send({ id, userId, orderId, title, body })
       .catch((error: unknown) => logger.warn(`Push for notification ${id} failed`, error));

@@ -1,6 +1,8 @@
 import type { ScreenMap } from '../../core/navigation';
 
 export type AccountRoutes = {
+  Profile: undefined;
+  Privacy: undefined;
   DeleteAccount: undefined;
 };
 

@@ -1,6 +1,25 @@
 import { Hono } from 'hono';
 import type { FaultRegistry } from '../fakes/faults';
+import { createPhoneRoutes, renderAccounts } from './accounts';
+import { createFaultRoutes, renderFaults } from './faults';
+import { renderInbox, renderInboxRows } from './inbox';
+import { renderConsolePage } from './page';
+import { createStoreRoutes, renderOrders, renderVariantForm } from './store';
 
 export function createConsole(faults: FaultRegistry): Hono {
-  return new Hono().get('/', context => context.json(faults.list()));
+  return new Hono()
+    .get('/', context => {
+      const sections = [
+        renderAccounts(),
+        renderInbox(),
+        renderOrders(),
+        renderVariantForm(),
+        renderFaults(faults),
+      ];
+      return context.html(renderConsolePage('Dev console', sections));
+    })
+    .get('/inbox-rows', context => context.html(renderInboxRows()))
+    .route('/phone', createPhoneRoutes())
+    .route('/store', createStoreRoutes())
+    .route('/faults', createFaultRoutes(faults));
 }

@@ -28,7 +28,7 @@ runScript(async () => {
   console.log(`
 Weftline is ready. Ctrl-C stops everything.
 
-  Browser preview  ${previewUrl}
+  Browser preview  ${consoleUrl}/phone  (unframed: ${previewUrl})
   Dev console      ${consoleUrl}  (test accounts, inbox, orders, reviews, faults)
   Dev store        ${storeUrl}
   Metro            ${isMetroEnabled ? getLoopbackUrl(METRO_PORT) : 'off'}

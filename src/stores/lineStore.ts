@@ -27,6 +27,8 @@ export interface LineState {
   /** Adds to the quantities already present. */
   addLines: (lines: readonly LabeledLine[]) => Overflow;
   replaceLines: (lines: readonly LabeledLine[]) => Overflow;
+  /** Returns a function that undoes the removal, or returns false when the lines no longer fit. */
+  removeLines: (variantIds: readonly string[]) => () => boolean;
   /**
    * Subtracts what an order bought and keeps anything added since. A repeated `orderId` does
    * nothing, so a confirmation can be applied again after a crash.
@@ -45,7 +47,7 @@ const storedLinesSchema = z.object({
   appliedOrderIds: z.array(z.string()).readonly(),
 });
 
-function mergeLines(
+export function mergeLines(
   existingLines: ReadonlyMap<string, LabeledLine>,
   addedLines: readonly LabeledLine[],
 ): Overflow & Pick<LineState, 'lines'> {
@@ -67,6 +69,18 @@ function mergeLines(
   return { lines, cappedLines: [...cappedLines.values()], rejectedLines };
 }
 
+/** Puts `variantIds` back where they were in `previousLines`. A line added again since is kept. */
+function restoreLines(
+  lines: LineState['lines'],
+  previousLines: LineState['lines'],
+  variantIds: readonly string[],
+): LineState['lines'] {
+  const keptEntries = [...previousLines].filter(
+    ([variantId]) => lines.has(variantId) || variantIds.includes(variantId),
+  );
+  return new Map([...keptEntries, ...lines]);
+}
+
 export async function openLineStore(storage: DeviceStorage, name: string): Promise<LineStore> {
   const storedValue: StoredValue<z.infer<typeof storedLinesSchema>> = {
     name,
@@ -86,6 +100,14 @@ export async function openLineStore(storage: DeviceStorage, name: string): Promi
       return overflow;
     }
 
+    function setLinesWithinLimit(lines: LineState['lines']): boolean {
+      if (lines.size > MAX_LINE_COUNT) {
+        return false;
+      }
+      set({ lines });
+      return true;
+    }
+
     return {
       lines: new Map(stored?.lines.map(line => [line.variantId, line])),
       appliedOrderIds: stored?.appliedOrderIds ?? [],
@@ -99,11 +121,13 @@ export async function openLineStore(storage: DeviceStorage, name: string): Promi
         } else {
           lines.set(line.variantId, line);
         }
-        if (lines.size > MAX_LINE_COUNT) {
-          return false;
-        }
-        set({ lines });
-        return true;
+        return setLinesWithinLimit(lines);
+      },
+
+      removeLines: variantIds => {
+        const previousLines = get().lines;
+        set({ lines: new Map([...previousLines].filter(([id]) => !variantIds.includes(id))) });
+        return () => setLinesWithinLimit(restoreLines(get().lines, previousLines, variantIds));
       },
 
       removeOrderedLines: (orderId, orderedLines) => {

@@ -2,6 +2,7 @@ import {
   memo,
   useCallback,
   useLayoutEffect,
+  useReducer,
   useRef,
   useState,
   type ReactElement,
@@ -16,6 +17,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { MAX_LINE_QUANTITY } from '../../contracts/lines';
 import { Icon } from './Icon';
+import { showToast } from './toast';
 import { colors, fonts, MIN_TOUCH_SIZE, radii } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -76,6 +78,8 @@ export function Stepper({
   onSubmit,
 }: StepperProps): ReactElement {
   const [isTextEmpty, setIsTextEmpty] = useState(false);
+  // A render after each step resets `latest` to `value`, also when `onChange` refused the step.
+  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -91,6 +95,7 @@ export function Stepper({
       current.value = Math.min(current.max, Math.max(current.min, current.value + step));
       current.onChange(current.value);
       setIsTextEmpty(false);
+      forceRender();
       scale.set(withSequence(withTiming(1.18, { duration: 70 }), withTiming(1, { duration: 110 })));
     },
     [scale],
@@ -99,6 +104,9 @@ export function Stepper({
   function handleChangeText(text: string): void {
     const digits = text.replace(/\D/g, '');
     setIsTextEmpty(digits === '');
+    if (Number(digits) > max) {
+      showToast(`You can order up to ${max} of one item.`);
+    }
     if (Number(digits) >= min) {
       onChange(Math.min(max, Number(digits)));
     }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { MAX_LINE_COUNT, MAX_LINE_QUANTITY, type LabeledLine } from '../../../contracts/lines';
 import type { Overflow } from '../../stores/lineStore';
 import { showToast } from '../../ui/toast';
+import { isLineAvailable } from '../lines/isLineAvailable';
 import { useAccount } from '../session/sessionHooks';
 import { useCatalog } from './useCatalog';
 
@@ -38,10 +39,8 @@ export function useFillBag(): FillBag {
       showToast('The catalog hasn’t loaded yet. Check your connection and try again.');
       return;
     }
-    const isAvailable = (line: LabeledLine): boolean =>
-      catalog.itemsByVariantId.get(line.variantId)?.variant.available ?? false;
-    const availableLines = lines.filter(isAvailable);
-    const skippedLines = lines.filter(line => !isAvailable(line));
+    const availableLines = lines.filter(line => isLineAvailable(catalog, line));
+    const skippedLines = lines.filter(line => !isLineAvailable(catalog, line));
     if (availableLines.length === 0) {
       const notices = createNotices('Nothing is available, so your bag is unchanged', skippedLines);
       navigation.navigate('Bag', { notices });

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import type { Catalog } from '../../core/catalog/Catalog';
+import { EmptyState } from '../../ui/EmptyState';
+import { filterItems, NO_FILTERS, type ItemFilters } from './listEntries';
+import { listSectionItems, listSections, SECTION_LABELS } from './sections';
+import type { QuickOrderView } from './useQuickOrderView';
+
+interface NoRowsStateProps {
+  catalog: Catalog;
+  view: QuickOrderView;
+  filters: ItemFilters;
+}
+
+export function NoRowsState({ catalog, view, filters }: NoRowsStateProps): ReactElement {
+  if (view.selectedVariantIds?.length === 0) {
+    return (
+      <EmptyState
+        icon="playlist-check"
+        title="Nothing selected yet"
+        message="Every item that you give a quantity shows here."
+        action={{ label: 'Show all items', variant: 'secondary', onPress: view.showAll }}
+      />
+    );
+  }
+  const clearAction = { label: 'Clear filters', onPress: () => view.setFilters(NO_FILTERS) };
+  const matchingSection = listSections(catalog).find(
+    section => filterItems(listSectionItems(catalog, section), filters).length > 0,
+  );
+  if (!matchingSection) {
+    return (
+      <EmptyState
+        icon="magnify"
+        title="Nothing matches"
+        message="Try a shade name, a code like 613, or a SKU."
+        action={{ ...clearAction, variant: 'secondary' }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="magnify"
+      title="Nothing matches here"
+      message={`We found it under ${SECTION_LABELS[matchingSection]}.`}
+      action={{
+        label: `Show ${SECTION_LABELS[matchingSection]}`,
+        variant: 'secondary',
+        onPress: () => view.showSection(matchingSection),
+      }}
+      secondaryAction={clearAction}
+    />
+  );
+}

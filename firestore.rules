@@ -88,5 +88,111 @@ service cloud.firestore {
     match /salons/{salonId} {
       allow get: if request.auth != null && request.auth.uid in resource.data.memberIds;
     }
+
+    // Clients. They belong to a salon. The limits repeat those in contracts/clients.ts.
+
+    match /salons/{salonId} {
+      function isApprovedMember() {
+        return request.auth != null
+          && request.auth.uid in get(/databases/$(database)/documents/salons/$(salonId)).data.memberIds
+          && get(/databases/$(database)/documents/users/$(request.auth.uid)).data.proStatus == 'approved';
+      }
+
+      function getEditableKeys(kind) {
+        return {
+          'client': ['name', 'phone', 'email', 'notes', 'moveUpWeeks'],
+          'formula': ['text'],
+          'visit': ['date', 'service', 'note', 'lines']
+        }.get(kind, []);
+      }
+
+      function getImmutableKeys(kind) {
+        return ['kind', 'salonId', 'clientId', 'createdBy', 'authorName', 'createdAt'].concat({
+          'shade': ['shadeCode', 'shadeName', 'photoKey'],
+          'conflict': ['targetId', 'overwrittenValues']
+        }.get(kind, []));
+      }
+
+      // Checks the editable fields that `values` has. The app validates each line when it reads one.
+      // `service` is a reserved word, so it needs brackets.
+      function hasValidValues(values) {
+        let moveUpWeeks = values.get('moveUpWeeks', null);
+        let lines = values.get('lines', []);
+        return (!('name' in values) || isText(values.name, 1, 80))
+          && (!('phone' in values) || isText(values.phone, 0, 40))
+          && (!('email' in values) || isText(values.email, 0, 254))
+          && (!('notes' in values) || isText(values.notes, 0, 4000))
+          && (!('text' in values) || isText(values.text, 1, 4000))
+          && (!('date' in values) || values.date.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}'))
+          && (!('service' in values) || isText(values['service'], 1, 80))
+          && (!('note' in values) || isText(values.note, 0, 4000))
+          && (moveUpWeeks == null || (moveUpWeeks is int && moveUpWeeks >= 0 && moveUpWeeks <= 52))
+          && lines is list && lines.size() <= 20;
+      }
+
+      function isValidNewEntry(data) {
+        return hasExactKeys(data, getImmutableKeys(data.kind).concat(getEditableKeys(data.kind)).concat(['updatedAt', 'deletedAt']))
+          && data.salonId == salonId
+          && isUser(data.createdBy)
+          && isText(data.authorName, 0, 80)
+          && data.createdAt == request.time
+          && data.updatedAt == request.time
+          && data.deletedAt == null
+          && hasValidValues(data);
+      }
+
+      // A deleted entry can only be restored, and a tombstone cannot change at all.
+      function isValidEntryUpdate(data) {
+        let editableKeys = resource.data.deletedAt == null ? getEditableKeys(data.kind) : [];
+        return data.kind != 'tombstone'
+          && changesOnly(editableKeys.concat(['updatedAt', 'deletedAt']))
+          && data.keys().hasAll(resource.data.keys())
+          && data.updatedAt == request.time
+          && (data.deletedAt == null || data.deletedAt == request.time)
+          && hasValidValues(data);
+      }
+
+      match /clients/{clientId} {
+        allow read: if isApprovedMember();
+        allow create: if isApprovedMember()
+          && request.resource.data.kind == 'client'
+          && request.resource.data.clientId == clientId
+          && isValidNewEntry(request.resource.data);
+        allow update: if isApprovedMember() && isValidEntryUpdate(request.resource.data);
+      }
+
+      match /clientRecords/{recordId} {
+        function isValidShade(data) {
+          return isText(data.shadeCode, 1, 24) && isText(data.shadeName, 1, 80) && data.photoKey == null;
+        }
+
+        function isValidConflict(data) {
+          return isText(data.targetId, 1, 128)
+            && data.overwrittenValues.keys().hasOnly(getEditableKeys('client').concat(getEditableKeys('formula')).concat(getEditableKeys('visit')))
+            && hasValidValues(data.overwrittenValues);
+        }
+
+        function isValidNewRecord(data) {
+          return isValidNewEntry(data)
+            && recordId != data.clientId
+            && get(/databases/$(database)/documents/salons/$(salonId)/clients/$(data.clientId)).data.deletedAt == null
+            && (data.kind in ['formula', 'visit']
+              || (data.kind == 'shade' && isValidShade(data))
+              || (data.kind == 'conflict' && isValidConflict(data)));
+        }
+
+        allow read: if isApprovedMember();
+        allow create: if isApprovedMember() && isValidNewRecord(request.resource.data);
+        allow update: if isApprovedMember() && isValidEntryUpdate(request.resource.data);
+      }
+
+      // The last edit that each phone's queue committed, which makes a replay idempotent.
+      match /editReceipts/{queueId} {
+        allow get: if isApprovedMember();
+        allow create, update: if isApprovedMember()
+          && hasExactKeys(request.resource.data, ['editId'])
+          && isText(request.resource.data.editId, 1, 128);
+      }
+    }
   }
 }

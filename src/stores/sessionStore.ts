@@ -42,14 +42,24 @@ export function createSessionStore(services: AppServices): SessionStore {
   return createStore<SessionState>((set, get) => {
     let lastTransition: Promise<void> = Promise.resolve();
 
-    function openScope(userId: string | null, guestScope?: AccountScope): Promise<AccountScope> {
-      return openAccountScope({
+    async function openScope(
+      userId: string | null,
+      guestScope?: AccountScope,
+    ): Promise<AccountScope> {
+      const scope = await openAccountScope({
         services,
         sharedStorage,
         userId,
         guestScope,
         isOnline: () => get().isOnline,
       });
+      // Firebase Auth notices a deleted login only when its token expires, up to an hour later.
+      scope.userStore.subscribe(({ isDeleted }) => {
+        if (isDeleted) {
+          void get().signOut();
+        }
+      });
+      return scope;
     }
 
     async function restoreLastSession(): Promise<void> {

@@ -1,5 +1,7 @@
 import type { MediaType } from '../../../contracts/media';
 
+const MAX_CONCURRENT_REMOVAL_COUNT = 10;
+
 /** Private file storage. A timeout or an error status rejects with `storage_unavailable`. */
 export interface ObjectStorage {
   /** Returns a URL that accepts a PUT of exactly `byteCount` bytes of `mediaType`. */
@@ -17,5 +19,8 @@ export interface ObjectStorage {
 
 export async function removeObjects(storage: ObjectStorage, prefix: string): Promise<void> {
   const keys = await storage.listKeys(prefix);
-  await Promise.all(keys.map(key => storage.remove(key)));
+  for (let start = 0; start < keys.length; start += MAX_CONCURRENT_REMOVAL_COUNT) {
+    const batch = keys.slice(start, start + MAX_CONCURRENT_REMOVAL_COUNT);
+    await Promise.all(batch.map(key => storage.remove(key)));
+  }
 }

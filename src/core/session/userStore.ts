@@ -11,6 +11,8 @@ export interface UserState {
   /** `null` for a guest, and for a signed-in user whose document has never been received. */
   user: User | null;
   access: Access;
+  /** True once the server reports that the user's document no longer exists. */
+  isDeleted: boolean;
 }
 
 export interface UserStore extends StoreApi<UserState> {
@@ -21,7 +23,7 @@ export interface UserStore extends StoreApi<UserState> {
 const STORED_USER: StoredValue<User> = { name: 'user', formatVersion: 1, schema: userSchema };
 
 function toSignedInState(user: User | null): UserState {
-  return { user, access: user && hasProAccess(user) ? 'pro' : 'retail' };
+  return { user, access: user && hasProAccess(user) ? 'pro' : 'retail', isDeleted: false };
 }
 
 export async function openUserStore(
@@ -31,7 +33,7 @@ export async function openUserStore(
 ): Promise<UserStore> {
   if (userId === null) {
     return {
-      ...createStore<UserState>(() => ({ user: null, access: 'guest' })),
+      ...createStore<UserState>(() => ({ user: null, access: 'guest', isDeleted: false })),
       listen: () => () => {},
     };
   }
@@ -52,6 +54,8 @@ export async function openUserStore(
           const user = parseDocument(snapshot, userSchema);
           store.setState(toSignedInState(user));
           storage.writeCache(STORED_USER, user);
+        } else if (!snapshot.metadata.fromCache) {
+          store.setState({ isDeleted: true });
         }
       },
       // Sign-out revokes the read before the listener is removed.

@@ -1,4 +1,7 @@
 import type { ScreenMap } from '../../core/navigation';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { PrivacyScreen } from './PrivacyScreen';
+import { ProfileScreen } from './ProfileScreen';
 
 export type AccountRoutes = {
   Profile: undefined;
@@ -6,4 +9,8 @@ export type AccountRoutes = {
   DeleteAccount: undefined;
 };
 
-export const accountScreens: Partial<ScreenMap<AccountRoutes>> = {};
+export const accountScreens: ScreenMap<AccountRoutes> = {
+  Profile: ProfileScreen,
+  Privacy: PrivacyScreen,
+  DeleteAccount: DeleteAccountScreen,
+};

@@ -1,0 +1,85 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { getUserMessage } from '../../../contracts/errors';
+import { Button } from '../../ui/Button';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { FormField } from '../../ui/FormField';
+import { Intro } from '../../ui/Intro';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { ScrollContent } from '../../ui/ScrollContent';
+import type { TextFieldProps } from '../../ui/TextField';
+
+interface SingleFieldScreenProps {
+  title: string;
+  intro: { title: string; message: string };
+  field: TextFieldProps;
+  schema: z.ZodType<string, string>;
+  initialValue?: string;
+  submitLabel: string;
+  /** The screen goes back when this resolves, and shows the error when it rejects. */
+  onSubmit: (value: string) => Promise<unknown>;
+}
+
+/** A form with one text field. `children` are shown below the field. */
+export function SingleFieldScreen({
+  title,
+  intro,
+  field,
+  schema,
+  initialValue = '',
+  submitLabel,
+  onSubmit,
+  children,
+}: PropsWithChildren<SingleFieldScreenProps>): ReactElement {
+  const navigation = useNavigation();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(z.object({ value: schema })),
+    defaultValues: { value: initialValue },
+  });
+  const { mutate, isPending, isSuccess, error } = useMutation({ mutationFn: onSubmit });
+  const submit = handleSubmit(({ value }) => mutate(value));
+
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(formState.isDirty && !isSuccess, ({ data }) => setBlockedAction(data.action));
+  useEffect(() => {
+    if (isSuccess) {
+      navigation.goBack();
+    }
+  }, [isSuccess, navigation]);
+
+  return (
+    <Screen
+      title={title}
+      footer={<Button label={submitLabel} isBusy={isPending} onPress={submit} />}
+    >
+      <ScrollContent>
+        <Intro {...intro} />
+        <FormField
+          {...field}
+          control={control}
+          name="value"
+          autoFocus
+          enterKeyHint="done"
+          onSubmitEditing={isPending ? undefined : () => submit()}
+        />
+        {error && <Notice tone="danger" message={getUserMessage(error)} />}
+        {children}
+      </ScrollContent>
+      <ConfirmSheet
+        isVisible={blockedAction !== null}
+        title="Discard what you typed?"
+        message="It hasn’t been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+      />
+    </Screen>
+  );
+}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './common';
+import { defineCallable } from './callable';
+import { emptySchema, idSchema, timestampSchema } from './common';
 import { ORDER_STATUSES } from './orders';
 
 /** Decides the icon of a notification and the screen that it opens. */
@@ -24,3 +25,12 @@ export const notificationSchema = z.object({
 });
 export type Notification = z.infer<typeof notificationSchema>;
 export type NewNotification = Omit<Notification, 'read'>;
+
+export const markNotificationsRead = defineCallable({
+  name: 'markNotificationsRead',
+  request: z.object({
+    /** `createdAt` of the newest notification on screen. A later one stays unread. */
+    maxCreatedAt: z.int().nonnegative().max(Date.UTC(9999, 0)),
+  }),
+  response: emptySchema,
+});

@@ -1,5 +1,6 @@
+import { consoleUrl } from '../../dev/environment';
 import { FakePushGateway } from '../../dev/fakes/push/FakePushGateway';
 
 export function createTestPushGateway() {
-  return new FakePushGateway();
+  return new FakePushGateway(`${consoleUrl}/push`);
 }

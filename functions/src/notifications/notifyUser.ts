@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import type { NewNotification } from '../../../contracts/notifications';
+import type { NewNotification, Notification } from '../../../contracts/notifications';
 import { createDocumentOnce } from '../platform/documents';
 import { getUser } from '../platform/users';
 import type { ServerServices } from '../services/ServerServices';
@@ -8,11 +8,10 @@ import type { ServerServices } from '../services/ServerServices';
 /** Adds the notification to the history. Returns false when its `id` is already recorded. */
 export function recordNotification(
   firestore: Firestore,
-  { id, createdAt, ...content }: NewNotification,
+  { id, createdAt, ...content }: Notification,
 ): Promise<boolean> {
   return createDocumentOnce(firestore.doc(`notifications/${id}`), {
     ...content,
-    read: false,
     createdAt: new Date(createdAt),
   });
 }
@@ -27,7 +26,7 @@ export async function notifyUser(
 ): Promise<void> {
   const { id, userId, orderId, title, body } = notification;
   const user = await getUser(firestore, userId);
-  const isNew = await recordNotification(firestore, notification);
+  const isNew = await recordNotification(firestore, { ...notification, read: false });
   if (isNew && user.pushOptIn) {
     await pushSender
       .send({ id, userId, orderId, title, body })

@@ -7,6 +7,8 @@ import type { ServerServices } from '../services/ServerServices';
 import { describeOrderStatus } from './describeOrderStatus';
 
 const MAX_PUSH_AGE_MS = DAY_MS;
+/** Older statuses are recorded as read, so importing past orders does not fill the badge. */
+const MAX_UNREAD_AGE_MS = 7 * DAY_MS;
 
 /** `orderId` is hashed because it can already have the maximum length of `idSchema`. */
 function getNotificationId(orderId: string, status: OrderStatus): string {
@@ -27,10 +29,14 @@ export async function notifyOrderStatuses(services: ServerServices, order: Order
       createdAt: occurredAt,
       ...describeOrderStatus(order, status),
     };
-    if (status === order.status && Date.now() - occurredAt < MAX_PUSH_AGE_MS) {
+    const ageMs = Date.now() - occurredAt;
+    if (status === order.status && ageMs < MAX_PUSH_AGE_MS) {
       await notifyUser(services, notification);
     } else {
-      await recordNotification(services.firestore, notification);
+      await recordNotification(services.firestore, {
+        ...notification,
+        read: ageMs > MAX_UNREAD_AGE_MS,
+      });
     }
   }
 }

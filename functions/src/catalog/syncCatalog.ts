@@ -10,6 +10,7 @@ import {
 } from '../../../contracts/catalog';
 import { idSchema } from '../../../contracts/common';
 import { commonErrors } from '../../../contracts/errors';
+import { syncShadeProfiles } from '../matching/syncShadeProfiles';
 import type { ServerServices } from '../services/ServerServices';
 
 const MANIFEST_PATH = 'catalog/meta';
@@ -75,7 +76,8 @@ async function writeChanges(
 }
 
 /** Copies the store's products and shades to Firestore, writing only what changed. */
-export async function syncCatalog({ firestore, store }: ServerServices): Promise<void> {
+export async function syncCatalog(services: ServerServices): Promise<void> {
+  const { firestore, store } = services;
   const [products, shades, manifestSnapshot] = await Promise.all([
     store.listProducts(),
     store.listShades(),
@@ -91,4 +93,5 @@ export async function syncCatalog({ firestore, store }: ServerServices): Promise
     'products',
     findChanges(products, productSchema, manifest.products),
   );
+  await syncShadeProfiles(services);
 }

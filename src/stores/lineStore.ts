@@ -47,7 +47,7 @@ const storedLinesSchema = z.object({
   appliedOrderIds: z.array(z.string()).readonly(),
 });
 
-export function mergeLines(
+function mergeLines(
   existingLines: ReadonlyMap<string, LabeledLine>,
   addedLines: readonly LabeledLine[],
 ): Overflow & Pick<LineState, 'lines'> {

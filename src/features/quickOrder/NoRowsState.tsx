@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import type { Catalog } from '../../core/catalog/Catalog';
 import { EmptyState } from '../../ui/EmptyState';
-import { filterItems, NO_FILTERS, type ItemFilters } from './listEntries';
+import { filterItems, NO_FILTERS } from './listEntries';
 import { listSectionItems, listSections, SECTION_LABELS } from './sections';
 import type { QuickOrderView } from './useQuickOrderView';
 
 interface NoRowsStateProps {
   catalog: Catalog;
   view: QuickOrderView;
-  filters: ItemFilters;
 }
 
-export function NoRowsState({ catalog, view, filters }: NoRowsStateProps): ReactElement {
+export function NoRowsState({ catalog, view }: NoRowsStateProps): ReactElement {
   if (view.selectedVariantIds?.length === 0) {
     return (
       <EmptyState
@@ -24,7 +23,7 @@ export function NoRowsState({ catalog, view, filters }: NoRowsStateProps): React
   }
   const clearAction = { label: 'Clear filters', onPress: () => view.setFilters(NO_FILTERS) };
   const matchingSection = listSections(catalog).find(
-    section => filterItems(listSectionItems(catalog, section), filters).length > 0,
+    section => filterItems(listSectionItems(catalog, section), view.filters).length > 0,
   );
   if (!matchingSection) {
     return (

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import type { Catalog } from '../../core/catalog/Catalog';
 import { CatalogLoader } from '../../core/catalog/CatalogLoader';
 import { useCatalog } from '../../core/catalog/useCatalog';
@@ -20,9 +20,8 @@ const TITLE = 'Quick Order';
 function QuickOrderContent({ catalog }: { catalog: Catalog }): ReactElement {
   const { data: priceList } = usePrices();
   const view = useQuickOrderView(catalog);
-  const { section, selectedVariantIds } = view;
+  const { section, filters, selectedVariantIds } = view;
   const isSelectedOnly = selectedVariantIds !== null;
-  const filters = useDeferredValue(view.filters);
   const items = useMemo(
     () =>
       selectedVariantIds
@@ -46,7 +45,7 @@ function QuickOrderContent({ catalog }: { catalog: Catalog }): ReactElement {
     >
       <FilterRow
         lengths={catalog.lengths}
-        filters={view.filters}
+        filters={filters}
         onChange={view.setFilters}
         isSelectedOnly={isSelectedOnly}
         onToggleSelectedOnly={isSelectedOnly ? view.showAll : view.showSelected}
@@ -57,7 +56,7 @@ function QuickOrderContent({ catalog }: { catalog: Catalog }): ReactElement {
         isSectionShown={isSelectedOnly}
         viewKey={JSON.stringify([section, isSelectedOnly, filters])}
         header={<DraftHeader catalog={catalog} onCleared={view.showAll} />}
-        emptyState={<NoRowsState catalog={catalog} view={view} filters={filters} />}
+        emptyState={<NoRowsState catalog={catalog} view={view} />}
       />
     </TabScreen>
   );

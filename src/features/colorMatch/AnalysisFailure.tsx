@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { AppError, getUserMessage } from '../../../contracts/errors';
+import type { LocalFile } from '../../core/services/deviceServices';
+import { useIsOnline } from '../../core/session/sessionHooks';
+import { Button } from '../../ui/Button';
+import { Intro } from '../../ui/Intro';
+import { Screen } from '../../ui/Screen';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { Column } from '../../ui/Stack';
+import { Thumbnail } from '../../ui/Thumbnail';
+import { radii } from '../../ui/tokens';
+import { StartMatchButton } from './StartMatchButton';
+
+/** The same photo would fail again. */
+const PHOTO_ERROR_CODES = [
+  'photo_unreadable',
+  'photo_too_large',
+  'photo_too_small',
+  'upload_empty',
+  'upload_too_large',
+];
+
+interface AnalysisFailureProps {
+  photoUri: string;
+  error: Error;
+  onRetry: () => void;
+  onPhotoPicked: (photo: LocalFile) => void;
+}
+
+export function AnalysisFailure({
+  photoUri,
+  error,
+  onRetry,
+  onPhotoPicked,
+}: AnalysisFailureProps): ReactElement {
+  const isOnline = useIsOnline();
+  const isPhotoError = error instanceof AppError && PHOTO_ERROR_CODES.includes(error.code);
+  const footer = (
+    <>
+      {!isPhotoError && <Button label="Try again" isDisabled={!isOnline} onPress={onRetry} />}
+      <StartMatchButton
+        label="Use another photo"
+        variant={isPhotoError ? 'primary' : 'secondary'}
+        onPhotoPicked={onPhotoPicked}
+      />
+    </>
+  );
+  return (
+    <Screen title="Color Match" footer={footer}>
+      <ScrollContent>
+        <Thumbnail url={photoUri} width="100%" height={240} radius={radii.panel} />
+        <Column role="alert">
+          {isOnline ? (
+            <Intro title="That didn’t go through" message={getUserMessage(error)} />
+          ) : (
+            <Intro
+              title="You’re offline"
+              message="Your photo is still here. Try again once you’re back online."
+            />
+          )}
+        </Column>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { IconButton } from '../../ui/IconButton';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Screen } from '../../ui/Screen';
+import { Column } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+import { STEPS, type ApplicationDraft } from './applicationDraft';
+
+export interface StepProps {
+  draft: ApplicationDraft;
+}
+
+/** The frame of one step. Back returns to the previous step, and closing keeps the draft. */
+export function StepScreen({
+  draft: { answerStore },
+  footer,
+  children,
+}: PropsWithChildren<StepProps & { footer: ReactNode }>): ReactElement {
+  const navigation = useNavigation();
+  const stepIndex = useStore(answerStore, ({ step }) => STEPS.indexOf(step));
+  const previousStep = STEPS[stepIndex - 1];
+  const progressLabel = `Step ${stepIndex + 1} of ${STEPS.length}`;
+
+  usePreventRemove(previousStep !== undefined, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK') {
+      answerStore.setState({ step: previousStep });
+    } else {
+      navigation.dispatch(action);
+    }
+  });
+
+  return (
+    <Screen
+      title="Pro Access"
+      headerAction={
+        previousStep && (
+          <IconButton
+            icon="close"
+            accessibilityLabel="Finish later"
+            onPress={() => navigation.dispatch(StackActions.pop())}
+          />
+        )
+      }
+      footer={footer}
+    >
+      <Column gap="sm" style={styles.progress}>
+        <Text aria-hidden variant="overline" color="gold">
+          {progressLabel}
+        </Text>
+        <ProgressBar fraction={(stepIndex + 1) / STEPS.length} accessibilityLabel={progressLabel} />
+      </Column>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

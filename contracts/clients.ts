@@ -147,3 +147,4 @@ export const copyOwnClients = defineCallable({
     nextCursor: idSchema.nullable(),
   }),
 });
+export type CopiedPage = z.infer<typeof copyOwnClients.response>;

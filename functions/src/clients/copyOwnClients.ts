@@ -5,12 +5,11 @@ import {
   type Query,
   type QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
-import type { z } from 'zod';
 import {
   getClientPhotoKey,
   getCollectionPath,
   getEntryPath,
-  type copyOwnClients,
+  type CopiedPage,
 } from '../../../contracts/clients';
 import { commonErrors } from '../../../contracts/errors';
 import { createDocumentOnce } from '../platform/documents';
@@ -77,7 +76,7 @@ export async function handleCopyOwnClients(
   services: ServerServices,
   userId: string,
   { cursor }: { cursor: string | null },
-): Promise<z.infer<typeof copyOwnClients.response>> {
+): Promise<CopiedPage> {
   const { salonId, ownSalonId } = await requireSalonMember(services.firestore, userId);
   if (ownSalonId === null || ownSalonId === salonId) {
     throw commonErrors.create('invalid_request', `User ${userId} is not in another salon`);

@@ -1,3 +1,5 @@
+import { useClientState } from './clientHooks';
+
 export function usePendingEditCount(): number {
-  return 0;
+  return useClientState(state => state.edits.length);
 }

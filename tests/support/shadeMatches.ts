@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import sharp from 'sharp';
 import { createUploadUrl, getUploadPrefix } from '../../contracts/media';
 import { analyzePhoto, getQuotaDate } from '../../contracts/shadeMatches';
+import { STATE_DIRECTORY } from '../../dev/backend/paths';
 import { firestore } from './backend';
 import { callAs } from './callAs';
 
@@ -54,4 +56,11 @@ export async function setQuota(
 export async function getUsedCount(user: { id: string }) {
   const quota = await firestore.doc(`matchQuotas/${user.id}_${getQuotaDate(Date.now())}`).get();
   return quota.get('used') ?? 0;
+}
+
+/** Writes `photo` to a temporary file, and returns it as the phone's photo picker would. */
+export async function createPickedPhoto(photo: Buffer) {
+  const uri = path.join(STATE_DIRECTORY, `${randomUUID()}.jpg`);
+  await writeFile(uri, photo);
+  return { uri, name: 'Photo.jpg', mediaType: 'image/jpeg', byteCount: photo.length };
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AppError, getUserMessage } from '../../../contracts/errors';
+import { matchErrors } from '../../../contracts/shadeMatches';
 import type { LocalFile } from '../../core/services/deviceServices';
 import { useIsOnline } from '../../core/session/sessionHooks';
 import { Button } from '../../ui/Button';
@@ -9,7 +10,9 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { Column } from '../../ui/Stack';
 import { Thumbnail } from '../../ui/Thumbnail';
 import { radii } from '../../ui/tokens';
+import { formatReset } from './matchText';
 import { StartMatchButton } from './StartMatchButton';
+import { useAllowance } from './useAllowance';
 
 /** The same photo would fail again. */
 const PHOTO_ERROR_CODES = [
@@ -34,8 +37,14 @@ export function AnalysisFailure({
   onPhotoPicked,
 }: AnalysisFailureProps): ReactElement {
   const isOnline = useIsOnline();
+  const { resetTime } = useAllowance();
   const isPhotoError = error instanceof AppError && PHOTO_ERROR_CODES.includes(error.code);
-  const footer = (
+  const isDailyLimit =
+    matchErrors.matches(error, 'match_allowance_reached') ||
+    matchErrors.matches(error, 'match_attempts_exceeded');
+  const footer = isDailyLimit ? (
+    <Button label={formatReset(resetTime)} icon="clock-outline" isDisabled onPress={onRetry} />
+  ) : (
     <>
       {!isPhotoError && <Button label="Try again" isDisabled={!isOnline} onPress={onRetry} />}
       <StartMatchButton
@@ -48,10 +57,10 @@ export function AnalysisFailure({
   return (
     <Screen title="Color Match" footer={footer}>
       <ScrollContent>
-        <Thumbnail url={photoUri} width="100%" height={240} radius={radii.panel} />
+        <Thumbnail url={photoUri} width="100%" height={280} radius={radii.panel} />
         <Column role="alert">
           {isOnline ? (
-            <Intro title="That didn’t go through" message={getUserMessage(error)} />
+            <Intro title="We couldn’t match this" message={getUserMessage(error)} />
           ) : (
             <Intro
               title="You’re offline"

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CatalogLoader } from '../../core/catalog/CatalogLoader';
 import { useCatalog } from '../../core/catalog/useCatalog';
 import type { ScreenProps } from '../../core/navigation';
@@ -82,7 +82,9 @@ export function MatchResultsScreen({
           icon="palette-swatch-outline"
           message="Light changes color. Check against your color ring before you order."
         />
-        <DeleteMatchButton matchId={match.id} />
+        <View style={styles.deleteAction}>
+          <DeleteMatchButton matchId={match.id} />
+        </View>
       </ScrollContent>
     </Screen>
   );
@@ -90,5 +92,6 @@ export function MatchResultsScreen({
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.sm, gap: 10 },
+  deleteAction: { marginTop: spacing.lg },
   remainingCount: { paddingRight: spacing.sm },
 });

@@ -25,7 +25,7 @@ export function PhotoSourceSheet({
   const canUseCamera = !isCameraDenied && !deviceErrors.matches(error, 'camera_unavailable');
   return (
     <Sheet {...sheetProps} title="Add a photo">
-      <Text color="textSecondary">You’ll crop it to the hair next, with the roots at the top.</Text>
+      <Text color="textSecondary">You’ll crop it to the hair next.</Text>
       {error !== null && (
         <Notice
           message={getUserMessage(error)}

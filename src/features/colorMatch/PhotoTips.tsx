@@ -9,9 +9,9 @@ import { Text } from '../../ui/Text';
 import { colors, radii } from '../../ui/tokens';
 
 const TIPS = [
-  { image: daylightImage, label: 'Daylight, with no flash' },
-  { image: fillFrameImage, label: 'Hair fills the frame' },
-  { image: rootsImage, label: 'Roots at the top' },
+  { image: daylightImage, label: 'Use daylight', detail: 'No flash' },
+  { image: fillFrameImage, label: 'Fill the frame', detail: 'Only hair' },
+  { image: rootsImage, label: 'Roots on top', detail: 'Ends below' },
 ];
 
 export function PhotoTips(): ReactElement {
@@ -19,12 +19,17 @@ export function PhotoTips(): ReactElement {
     <Column gap="sm">
       <SectionLabel label="For a true match" />
       <Row gap="sm" style={styles.tips}>
-        {TIPS.map(({ image, label }) => (
+        {TIPS.map(({ image, label, detail }) => (
           <Column key={label} gap="sm" isFlexible>
             <View aria-hidden style={styles.well}>
               <Image source={image} resizeMode="cover" style={styles.image} />
             </View>
-            <Text variant="captionMedium">{label}</Text>
+            <Column>
+              <Text variant="captionStrong">{label}</Text>
+              <Text variant="caption" color="textSecondary">
+                {detail}
+              </Text>
+            </Column>
           </Column>
         ))}
       </Row>

@@ -16,7 +16,7 @@ interface RoleRequirements {
 /** What each role is asked for. The form and the server both follow this table. */
 export const ROLE_REQUIREMENTS: Record<ProRole, RoleRequirements> = {
   stylist: {
-    description: 'I work with clients, in a salon or on my own',
+    description: 'I work in a salon or on my own',
     businessNameLabel: null,
     license: { label: 'License number', acceptsEstablishment: false },
     evidenceTitle: 'Add your license',

@@ -15,10 +15,10 @@ import { capture } from '../support/capture';
 
 const LARGE_PDF_BYTES = Buffer.concat([PDF_BYTES], 1_250_000);
 
-async function openFromLockedTab(page: Page, user: { id: string }, buttonLabel: string) {
+async function openProAccess(page: Page, user: { id: string }) {
   await openApp(page, user);
-  await openTab(page, 'Clients');
-  await press(page, buttonLabel);
+  await openTab(page, 'Account');
+  await press(page, /^Pro Access/);
 }
 
 test('the form as a guest', async ({ page }) => {
@@ -58,7 +58,7 @@ test('the form as a guest', async ({ page }) => {
 
 test('evidence and review', async ({ page, context }) => {
   const user = await createUser({ displayName: 'Demo Student' });
-  await openFromLockedTab(page, user, 'Apply for Pro Access');
+  await openProAccess(page, user);
   await press(page, /^Student/, 'radio');
   await press(page, 'Continue');
   await press(page, 'Canada', 'radio');
@@ -96,7 +96,7 @@ test('the status of a reviewed application', async ({ page }) => {
   const user = await createUser();
   const evidence = await uploadEvidence(user, LARGE_PDF_BYTES, 'enrollment-letter.pdf');
   const applicationId = await applyAs(user, STUDENT_DETAILS, [evidence]);
-  await openFromLockedTab(page, user, 'View application');
+  await openProAccess(page, user);
   await expectText(page, 'We’re reviewing your application');
   await capture(page, 'application-in-review');
 
@@ -134,7 +134,7 @@ test('the status of an automatic check', async ({ page }) => {
   const user = await createUser();
   const applicationId = await applyAs(user, { ...(await registerLicense()), state: 'CA' });
   const application = firestore.doc(`applications/${applicationId}`);
-  await openFromLockedTab(page, user, 'View application');
+  await openProAccess(page, user);
 
   // These two statuses last for moments, so the test holds them.
   await application.update({ state: 'TX', status: 'submitted' });

@@ -24,6 +24,6 @@ export async function pickPdf(phone: TestPhone, name: string, byteCount = PDF_BY
 }
 
 export async function openApplicationForm(phone: TestPhone) {
-  await phone.openTab('Clients');
-  await phone.press('Apply for Pro Access');
+  await phone.openTab('Account');
+  await phone.press(/^Pro Access/);
 }

@@ -47,7 +47,7 @@ const storedLinesSchema = z.object({
   appliedOrderIds: z.array(z.string()).readonly(),
 });
 
-function mergeLines(
+export function mergeLines(
   existingLines: ReadonlyMap<string, LabeledLine>,
   addedLines: readonly LabeledLine[],
 ): Overflow & Pick<LineState, 'lines'> {

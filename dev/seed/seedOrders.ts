@@ -18,7 +18,7 @@ const BULK_LINE_COUNT = 200;
 
 const RESTOCK_QUANTITIES = {
   'VW-B427-20': 2,
-  'VW-B427-22': 2,
+  'VW-B427-24': 2,
   'TI-2-22': 4,
   'TI-613-20': 3,
   'KT-B28-22': 6,
@@ -76,7 +76,7 @@ export async function seedOrders(services: ServerServices, users: SeededUsers): 
   const laterOrders: PastOrder[] = [
     { lines: createLines({ 'CI-99J-20': 1 }), status: 'cancelled', ageDays: 16 },
     {
-      lines: createLines({ 'VW-B427-22': 2, 'TW-P822-20': 3, 'TI-2-22': 4 }),
+      lines: createLines({ 'VW-B427-24': 2, 'TW-P822-20': 3, 'TI-2-22': 4 }),
       status: 'shipped',
       ageDays: 1.7,
     },

@@ -39,9 +39,7 @@ export function RestockCard(props: RestockCardProps): ReactElement {
             maxCount={width / fontScale < MIN_WIDTH_FOR_STRIP ? 1 : 3}
           />
           <Column isFlexible>
-            <Text variant="bodyStrong" numberOfLines={2}>
-              {title}
-            </Text>
+            <Text variant="bodyStrong">{title}</Text>
             <Text variant="caption" color="textSecondary">
               {description}
             </Text>

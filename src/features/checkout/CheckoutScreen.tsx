@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { getUserMessage } from '../../../contracts/errors';
 import { CATALOG_QUERY_KEY } from '../../core/catalog/catalogQuery';
@@ -76,9 +76,11 @@ function StartedCheckout({ source, result, onRestart }: StartedCheckoutProps): R
 function ProCheckout({ source }: CheckoutParams): ReactElement {
   const { queryClient } = useAccount();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const {
     data: result,
     error,
+    isIdle,
     mutate: start,
   } = useCheckoutMutation(
     scope => startCheckout(scope, source),
@@ -91,7 +93,12 @@ function ProCheckout({ source }: CheckoutParams): ReactElement {
     },
   );
 
-  useEffect(() => start(), [start]);
+  // Approval can arrive while the application's screens cover this one.
+  useEffect(() => {
+    if (isFocused && isIdle) {
+      start();
+    }
+  }, [isFocused, isIdle, start]);
   useOnResume(() => {
     if (error) {
       start();

@@ -46,6 +46,9 @@ export function OpenCheckout({ url, onRestart, ...pending }: OpenCheckoutProps):
     }
   }, [needsConfirmation, confirm]);
   useOnResume(() => {
+    if (isExpired) {
+      return;
+    }
     confirm();
     if (page.status === 'failed') {
       page.reload();

@@ -1,4 +1,5 @@
 import { createHmac } from 'node:crypto';
+import { setTimeout } from 'node:timers';
 import { WEBHOOK_SIGNATURE_HEADER, type StoreWebhook } from '../../../contracts/storeApi';
 import type { CustomerSettings } from './controlSchemas';
 import { DEV_STORE_WEBHOOK_SECRET } from './credentials';

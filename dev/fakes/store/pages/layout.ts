@@ -41,7 +41,7 @@ export function renderPage(title: string, content: Markup, action?: Markup): Mar
     <html lang="en">
       <head>
         <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="format-detection" content="telephone=no, address=no" />
         <title>${title}</title>
         <link rel="icon" href="data:," />

@@ -1,14 +1,10 @@
 import { html } from 'hono/html';
+import { formatCount } from '../../../../contracts/format';
 import { sumQuantities } from '../../../../contracts/lines';
 import type { Address, OrderLine, Shipping } from '../../../../contracts/orders';
+import { formatArrival } from '../../../../src/core/orders/shippingText';
 import { getSubtotal } from '../StoreOffers';
-import {
-  formatAddress,
-  formatAmount,
-  formatArrival,
-  formatPackCount,
-  formatShippingAmount,
-} from './formatting';
+import { formatPageAddress, formatAmount, formatShippingAmount } from './formatting';
 import { renderIcon, type IconName, type Markup } from './layout';
 
 type Rate = Omit<Shipping, 'address' | 'trackingUrl'>;
@@ -21,7 +17,7 @@ export function renderAddressRow(
     <span class="icon-well">${renderIcon('pin')}</span>
     <div class="details">
       <strong>${address.recipient}</strong>
-      <span class="caption">${formatAddress(address)}</span>
+      <span class="caption">${formatPageAddress(address)}</span>
       ${options.note}
     </div>
     ${options.isEditable && html`<a class="link" href="address" aria-label="Change address">Change</a>`}
@@ -33,7 +29,7 @@ export function renderMethodRow(rate: Rate, options: { isEditable: boolean }): M
     <span class="icon-well">${renderIcon('truck')}</span>
     <div class="details">
       <strong>${rate.methodName} shipping</strong>
-      <span class="caption">${formatArrival(rate)}</span>
+      <span class="caption">Arrives ${formatArrival(rate)}</span>
     </div>
     ${options.isEditable && html`<a class="link" href="shipping" aria-label="Change shipping method">Change</a>`}
   </div>`;
@@ -43,7 +39,7 @@ export function renderTotals(lines: OrderLine[], rate: Rate): Markup {
   const subtotal = getSubtotal(lines);
   return html`<dl class="card totals">
     <div>
-      <dt>Subtotal · ${formatPackCount(sumQuantities(lines))}</dt>
+      <dt>Subtotal · ${formatCount(sumQuantities(lines), 'pack')}</dt>
       <dd>${formatAmount(subtotal)}</dd>
     </div>
     <div>
@@ -63,7 +59,7 @@ export function renderLine(line: OrderLine, trailing: Markup): Markup {
     <div class="details">
       <strong>${line.title}</strong>
       <span class="caption"
-        >${[line.options, formatPackCount(line.quantity)].filter(Boolean).join(' · ')}</span
+        >${[line.options, formatCount(line.quantity, 'pack')].filter(Boolean).join(' · ')}</span
       >
     </div>
     ${trailing}

@@ -1,7 +1,8 @@
 import { html } from 'hono/html';
 import type { Address, OrderLine } from '../../../../contracts/orders';
+import { formatArrival } from '../../../../src/core/orders/shippingText';
 import { SHIPPING_COUNTRIES, type ShippingRate } from '../shippingRates';
-import { formatAmount, formatArrival, getCountryName } from './formatting';
+import { formatAmount, getCountryName } from './formatting';
 import { renderPage, renderSubmitButton, type Markup } from './layout';
 import { renderAddressRow, renderAlert, renderChoice, renderTotals } from './sections';
 
@@ -47,7 +48,7 @@ export function renderRates(
           value: rate.id,
           isChecked: rate === selectedRate,
           title: rate.methodName,
-          caption: formatArrival(rate),
+          caption: `Arrives ${formatArrival(rate)}`,
           trailing:
             rate.amount === 0
               ? html`<span class="badge">Free</span>`

@@ -43,7 +43,7 @@ main,
 footer {
   position: sticky;
   bottom: 0;
-  padding: 12px 16px max(12px, env(safe-area-inset-bottom));
+  padding: 12px 16px;
   border-top: 1px solid var(--color-border);
   background: var(--color-surface);
 }

@@ -4,6 +4,7 @@ import { createPhoneRoutes, renderAccounts } from './accounts';
 import { createFaultRoutes, renderFaults } from './faults';
 import { renderInbox, renderInboxRows } from './inbox';
 import { renderConsolePage } from './page';
+import { createReviewRoutes } from './reviews';
 import { createStoreRoutes, renderOrders, renderVariantForm } from './store';
 
 export function createConsole(faults: FaultRegistry): Hono {
@@ -20,6 +21,7 @@ export function createConsole(faults: FaultRegistry): Hono {
     })
     .get('/inbox-rows', context => context.html(renderInboxRows()))
     .route('/phone', createPhoneRoutes())
+    .route('/reviews', createReviewRoutes())
     .route('/store', createStoreRoutes())
     .route('/faults', createFaultRoutes(faults));
 }

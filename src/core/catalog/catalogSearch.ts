@@ -6,10 +6,13 @@ import type { CatalogItem } from './Catalog';
 const searchTextByItem = new WeakMap<CatalogItem, string>();
 const searchTextByOwner = new WeakMap<object, string>();
 
-/** Surrounds each word with spaces, so that a prefix or a whole word is found by `includes`. */
+/**
+ * Surrounds each word with spaces, so that `includes` finds a prefix or a whole word. "K-tip" is
+ * also spelled "k tip" and "ktip".
+ */
 function toSearchText(parts: (string | number | null | undefined)[]): string {
   const text = normalizeText(parts.filter(Boolean).join(' '));
-  return ` ${text} ${text.replace(/[-/]/g, ' ')} `;
+  return ` ${text} ${text.replace(/[-/]/g, ' ')} ${text.replace(/-/g, '')} `;
 }
 
 function getCachedText<Key extends object>(

@@ -5,6 +5,9 @@ import { DEV_HOST } from '../addresses';
 import { portOffset, ports } from '../environment';
 import { PROJECT_ROOT, STATE_DIRECTORY } from './paths';
 
+const PREVIEW_ROOT = path.join(PROJECT_ROOT, 'dev/preview');
+const PAGE_PATHS = ['index.html', 'bench/quantityTapBaseline.html'];
+
 // Libraries ship their browser implementations as `.web.*` files.
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 const LIBRARY_MODULE_TYPES = { '.js': 'jsx' } as const;
@@ -40,7 +43,7 @@ export function createViteConfig(mode: 'development' | 'production'): InlineConf
   const address = { host: DEV_HOST, port: ports.preview, strictPort: true };
   return {
     configFile: false,
-    root: path.join(PROJECT_ROOT, 'dev/preview'),
+    root: PREVIEW_ROOT,
     cacheDir: path.join(PROJECT_ROOT, '.cache/vite'),
     logLevel: 'error',
     plugins: [workletsPlugin],
@@ -57,7 +60,10 @@ export function createViteConfig(mode: 'development' | 'production'): InlineConf
     build: {
       outDir: path.join(STATE_DIRECTORY, 'preview'),
       reportCompressedSize: false,
-      rolldownOptions: { moduleTypes: LIBRARY_MODULE_TYPES },
+      rolldownOptions: {
+        input: PAGE_PATHS.map(pagePath => path.join(PREVIEW_ROOT, pagePath)),
+        moduleTypes: LIBRARY_MODULE_TYPES,
+      },
     },
     server: address,
     preview: address,

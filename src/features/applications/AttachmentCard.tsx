@@ -32,38 +32,40 @@ export function AttachmentCard({ evidenceStore, attachment }: AttachmentCardProp
     pendingUri === null ? null : (transfers[key] ?? INTERRUPTED_TRANSFER),
   );
   return (
-    <Card gap="sm">
-      <FileRow
-        file={attachment}
-        statusText={describeTransfer(transfer)}
-        trailing={
-          <IconButton
-            icon="trash-can-outline"
-            color="textSecondary"
-            accessibilityLabel={`Remove ${name}`}
-            onPress={() => removeAttachment(key)}
-          />
-        }
-      />
-      {transfer && 'fraction' in transfer && (
-        <ProgressBar fraction={transfer.fraction} accessibilityLabel={`Uploading ${name}`} />
-      )}
-      {transfer && 'errorMessage' in transfer && (
-        <Row gap="md">
-          <Column isFlexible>
-            <Text role="alert" variant="caption" color="danger">
-              {transfer.errorMessage}
-            </Text>
-          </Column>
-          <Button
-            label="Retry"
-            accessibilityLabel={`Retry ${name}`}
-            variant="secondary"
-            isCompact
-            onPress={() => uploadAttachment(attachment)}
-          />
-        </Row>
-      )}
+    <Card>
+      <Column gap="sm">
+        <FileRow
+          file={attachment}
+          statusText={describeTransfer(transfer)}
+          trailing={
+            <IconButton
+              icon="trash-can-outline"
+              color="textSecondary"
+              accessibilityLabel={`Remove ${name}`}
+              onPress={() => removeAttachment(key)}
+            />
+          }
+        />
+        {transfer && 'fraction' in transfer && (
+          <ProgressBar fraction={transfer.fraction} accessibilityLabel={`Uploading ${name}`} />
+        )}
+        {transfer && 'errorMessage' in transfer && (
+          <Row gap="md">
+            <Column isFlexible>
+              <Text role="alert" variant="caption" color="danger">
+                {transfer.errorMessage}
+              </Text>
+            </Column>
+            <Button
+              label="Retry"
+              accessibilityLabel={`Retry ${name}`}
+              variant="secondary"
+              isCompact
+              onPress={() => uploadAttachment(attachment)}
+            />
+          </Row>
+        )}
+      </Column>
     </Card>
   );
 }

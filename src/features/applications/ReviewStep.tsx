@@ -40,8 +40,8 @@ function ReviewSection({
           onPress={onEdit}
         />
       </Row>
-      <Card tone="tinted" gap="md">
-        {children}
+      <Card tone="tinted">
+        <Column gap="md">{children}</Column>
       </Card>
     </Column>
   );

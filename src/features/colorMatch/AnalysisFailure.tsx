@@ -57,7 +57,6 @@ export function AnalysisFailure({
   return (
     <Screen title="Color Match" footer={footer}>
       <ScrollContent>
-        <Thumbnail url={photoUri} width="100%" height={280} radius={radii.panel} />
         <Column role="alert">
           {isOnline ? (
             <Intro title="We couldn’t match this" message={getUserMessage(error)} />
@@ -68,6 +67,7 @@ export function AnalysisFailure({
             />
           )}
         </Column>
+        <Thumbnail url={photoUri} width="100%" height={280} radius={radii.panel} />
       </ScrollContent>
     </Screen>
   );

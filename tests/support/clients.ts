@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { FieldValue } from 'firebase-admin/firestore';
 import { getCollectionPath, getEntryPath, type EntryKind } from '../../contracts/clients';
+import { getUserPrefix } from '../../contracts/media';
+import type { ObjectStorage } from '../../functions/src/services/ObjectStorage';
 import { createProUser, firestore } from './backend';
+
+export const MATCH_PHOTO = readFileSync('src/assets/images/tip-fill-frame.jpg');
 
 interface Author {
   id: string;
@@ -67,4 +72,19 @@ export async function removeSalonMember(user: Author & { ownSalonId: string | nu
     .update(firestore.doc(`salons/${user.salonId}`), { memberIds: FieldValue.arrayRemove(user.id) })
     .update(firestore.doc(`users/${user.id}`), { salonId: user.ownSalonId })
     .commit();
+}
+
+/** Stores a match of `user` with its photo, and returns the match's ID. */
+export async function createShadeMatch(storage: ObjectStorage, user: { id: string }) {
+  const reference = firestore.collection('shadeMatches').doc();
+  const photoKey = `${getUserPrefix(user.id)}matches/${reference.id}.jpg`;
+  await storage.write(photoKey, MATCH_PHOTO, 'image/jpeg');
+  await reference.set({
+    userId: user.id,
+    photoKey,
+    suggestions: [{ shadeCode: 'B4/27', confidence: 0.8 }],
+    confirmedShadeCode: null,
+    createdAt: new Date(),
+  });
+  return reference.id;
 }

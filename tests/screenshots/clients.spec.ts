@@ -1,10 +1,17 @@
 import type { Page } from '@playwright/test';
 import { FieldValue } from 'firebase-admin/firestore';
+import { createDevServices } from '../../dev/functions/createDevServices';
 import { seedClients } from '../../dev/seed/seedClients';
 import { createProUser, createUser, firestore } from '../support/backend';
 import { expectText, openApp, openTab, press, test } from '../support/browser';
 import { capture } from '../support/capture';
-import { addSalonMember, createEntry, createTeammate, removeSalonMember } from '../support/clients';
+import {
+  addSalonMember,
+  createEntry,
+  createShadeMatch,
+  createTeammate,
+  removeSalonMember,
+} from '../support/clients';
 
 const SEARCH_LABEL = 'Name, phone, email or shade';
 
@@ -142,4 +149,20 @@ test('copy own clients', async ({ page }) => {
   await capture(page, 'clients-copy');
   await press(page, 'Copy 1 client');
   await expectText(page, '11 clients');
+});
+
+test('save a match to a new client', async ({ page }) => {
+  const { owner } = await createSeededSalon();
+  await createShadeMatch(createDevServices().storage, owner);
+  await openApp(page, owner);
+  await openTab(page, 'Color Match');
+  await press(page, /^Honey Melt/);
+  await press(page, 'Save to client');
+  await capture(page, 'client-choose');
+
+  await press(page, 'New client');
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Maya R.');
+  await press(page, 'Save client');
+  await page.waitForSelector('img[src*="/clients/"]', { state: 'attached' });
+  await capture(page, 'client-saved-match');
 });

@@ -66,7 +66,8 @@ export function getAuthorName(entry: Entry, userId: string | null): string {
   return entry.authorName || (entry.createdBy === userId ? 'You' : 'A teammate');
 }
 
-/** Returns "Demo Owner · Jan 10". */
+/** Returns "Demo Owner · Jan 10". The date has non-breaking spaces, so it wraps as a whole. */
 export function describeAuthorship(entry: Entry, userId: string | null): string {
-  return `${getAuthorName(entry, userId)} · ${formatDate(entry.createdAt)}`;
+  const date = formatDate(entry.createdAt).replace(/ /g, '\u00a0');
+  return `${getAuthorName(entry, userId)} · ${date}`;
 }

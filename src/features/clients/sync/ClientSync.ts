@@ -180,9 +180,11 @@ export class ClientSync {
   }
 
   private publishQueue(): void {
-    const previousEdits = this.store.getState().edits;
     const { edits, rejections } = this.queue.state;
-    this.publishProfiles(listClientIds([...previousEdits, ...edits]));
+    const removedEdits = new Set(this.store.getState().edits);
+    const addedEdits = edits.filter(edit => !removedEdits.has(edit));
+    edits.forEach(edit => removedEdits.delete(edit));
+    this.publishProfiles(listClientIds([...addedEdits, ...removedEdits]));
     this.store.setState({ edits, rejections });
   }
 

@@ -14,7 +14,7 @@ export function DeletionNotice(): ReactElement | null {
     <Notice
       icon="calendar-remove-outline"
       title={`Deletion is set for ${formatDate(request.dueAt)}`}
-      message="You can keep your account until then."
+      message="You can still cancel and keep your account."
       actions={[{ label: 'View request', onPress: () => navigation.navigate('DeleteAccount') }]}
     />
   );

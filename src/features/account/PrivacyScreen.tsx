@@ -10,7 +10,7 @@ export function PrivacyScreen(): ReactElement {
     <Screen title="Your data">
       <ScrollContent>
         <Intro
-          title="What we keep, and who sees it"
+          title="What we keep and share"
           message="Weftline has no ads and no tracking. Your card details go only to the store."
         />
         <ListGroup label="What we keep">

@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { switchSalon, type Team } from '../../../contracts/salons';
-import { useAccount, useUser } from '../../core/session/sessionHooks';
+import { useAccount } from '../../core/session/sessionHooks';
 import { ListGroup, ListRow } from '../../ui/ListGroup';
 import type { ConfirmAction } from './useConfirmation';
 
@@ -16,9 +15,7 @@ interface OtherSalonsProps {
 
 /** The user's own salons that are kept while they work in another. */
 export function OtherSalons({ salons, canSwitch, confirmAction }: OtherSalonsProps): ReactElement {
-  const navigation = useNavigation();
   const { callFunction } = useAccount();
-  const ownSalonId = useUser()?.ownSalonId;
 
   function confirmSwitch({ id: salonId, name }: OtherSalon): void {
     confirmAction({
@@ -41,13 +38,6 @@ export function OtherSalons({ salons, canSwitch, confirmAction }: OtherSalonsPro
           onPress={canSwitch ? () => confirmSwitch(salon) : undefined}
         />
       ))}
-      {salons.some(salon => salon.id === ownSalonId) && (
-        <ListRow
-          icon="content-copy"
-          title="Copy my clients here"
-          onPress={() => navigation.navigate('CopyClients')}
-        />
-      )}
     </ListGroup>
   );
 }

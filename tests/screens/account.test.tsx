@@ -1,0 +1,109 @@
+import { DELETION_DELAY_DAYS } from '../../contracts/account';
+import { DAY_MS } from '../../contracts/durations';
+import { createDevServices } from '../../dev/functions/createDevServices';
+import { inviteToSalon, joinSalon } from '../../dev/seed/joinSalon';
+import { deleteAccount } from '../../functions/src/account/deleteAccount';
+import { handleRequestDeletion } from '../../functions/src/account/deletionRequests';
+import { handleRemoveMember } from '../../functions/src/salons/teamHandlers';
+import { createEmail, createProUser, createUser, listUserDocuments } from '../support/backend';
+import { createEntry } from '../support/clients';
+import { launchPhone } from '../support/phone';
+
+const services = createDevServices();
+
+async function openAccount(user) {
+  const phone = await launchPhone(user);
+  await phone.openTab('Account');
+  return phone;
+}
+
+async function openSalon(user) {
+  const phone = await openAccount(user);
+  await phone.press(/^Salon/);
+  return phone;
+}
+
+test('a saved name shows on the Account tab', async () => {
+  const phone = await openAccount(await createUser({ displayName: '' }));
+
+  await phone.press(/^Profile/);
+  await phone.type('Your name', ' Demo  Colorist ');
+  await phone.press('Save');
+
+  expect(await phone.screen.findByText('Demo Colorist')).toBeOnTheScreen();
+});
+
+test('an invited address is listed on the Salon screen', async () => {
+  const email = createEmail();
+  const phone = await openSalon(await createProUser());
+
+  await phone.press('Invite a teammate');
+  await phone.type('Their email address', ` ${email.toUpperCase()}`);
+  await phone.press('Send invitation');
+
+  expect(await phone.screen.findByText(email)).toBeOnTheScreen();
+});
+
+test('accepting an invitation offers to copy the invitee’s clients', async () => {
+  const invitee = await createProUser({ salonName: 'Demo Studio' });
+  await createEntry(invitee, 'client');
+  await inviteToSalon(services, await createProUser(), invitee.email);
+  const phone = await openSalon(invitee);
+
+  await phone.press('Accept Demo Salon');
+  await phone.press('Join team');
+
+  expect(await phone.screen.findByText('Copy 1 client')).toBeOnTheScreen();
+});
+
+test('a removed member’s open Salon screen changes to their own salon', async () => {
+  const [owner, member] = await Promise.all([createProUser(), createProUser()]);
+  await joinSalon(services, owner, member);
+  const phone = await openSalon(member);
+  await phone.screen.findByText(owner.email);
+
+  await handleRemoveMember(services, owner.id, { memberId: member.id });
+
+  expect(await phone.screen.findByText(/^It’s just you so far/)).toBeOnTheScreen();
+  expect(phone.screen.queryByText(owner.email)).toBeNull();
+});
+
+test('signing out with an unsynced client edit asks first', async () => {
+  const phone = await launchPhone(await createProUser());
+  await phone.openTab('Clients');
+  await phone.press('Add a client');
+  phone.setOnline(false);
+  await phone.type('Name', 'Demo Client');
+  await phone.press('Save client');
+  await phone.screen.findByRole('tab', { name: 'Visits' });
+  await phone.press('Back');
+
+  await phone.openTab('Account');
+  await phone.press('Sign out');
+
+  expect(await phone.screen.findByText('1 client edit hasn’t synced')).toBeOnTheScreen();
+});
+
+test('keeping the account cancels its deletion', async () => {
+  const user = await createUser();
+  await handleRequestDeletion(services, user.id);
+  const phone = await openAccount(user);
+
+  await phone.press('View request');
+  await phone.press('Keep my account');
+
+  expect(await phone.screen.findByText('Delete your account?')).toBeOnTheScreen();
+  expect(await listUserDocuments('deletionRequests', user.id)).toEqual([]);
+});
+
+test('a phone is signed out when its account is deleted', async () => {
+  const user = await createUser();
+  await handleRequestDeletion(services, user.id);
+  const phone = await openAccount(user);
+  await phone.screen.findByText(user.email);
+
+  await deleteAccount(services, user.id, Date.now() + DELETION_DELAY_DAYS * DAY_MS);
+
+  expect(await phone.screen.findByText('Browse as guest')).toBeOnTheScreen();
+  expect(phone.firebase.auth.currentUser).toBeNull();
+});

@@ -1,15 +1,15 @@
-import { DELETION_DELAY_DAYS } from '../../contracts/account';
-import { DAY_MS } from '../../contracts/durations';
-import { createDevServices } from '../../dev/functions/createDevServices';
-import { inviteToSalon, joinSalon } from '../../dev/seed/joinSalon';
-import { deleteAccount } from '../../functions/src/account/deleteAccount';
-import { handleRequestDeletion } from '../../functions/src/account/deletionRequests';
-import { handleRemoveMember } from '../../functions/src/salons/teamHandlers';
-import { createEmail, createProUser, createUser, listUserDocuments } from '../support/backend';
-import { createEntry } from '../support/clients';
+import { requestDeletion } from '../../contracts/account';
+import { inviteMember, removeMember } from '../../contracts/salons';
+import {
+  createEmail,
+  createProUser,
+  createUser,
+  firestore,
+  listUserDocuments,
+} from '../support/backend';
+import { callAs } from '../support/callAs';
+import { createEntry, createTeammate } from '../support/clients';
 import { launchPhone } from '../support/phone';
-
-const services = createDevServices();
 
 async function openAccount(user) {
   const phone = await launchPhone(user);
@@ -47,7 +47,7 @@ test('an invited address is listed on the Salon screen', async () => {
 test('accepting an invitation offers to copy the invitee’s clients', async () => {
   const invitee = await createProUser({ salonName: 'Demo Studio' });
   await createEntry(invitee, 'client');
-  await inviteToSalon(services, await createProUser(), invitee.email);
+  await callAs(await createProUser(), inviteMember, { email: invitee.email });
   const phone = await openSalon(invitee);
 
   await phone.press('Accept Demo Salon');
@@ -57,12 +57,12 @@ test('accepting an invitation offers to copy the invitee’s clients', async () 
 });
 
 test('a removed member’s open Salon screen changes to their own salon', async () => {
-  const [owner, member] = await Promise.all([createProUser(), createProUser()]);
-  await joinSalon(services, owner, member);
+  const owner = await createProUser();
+  const member = await createTeammate(owner);
   const phone = await openSalon(member);
   await phone.screen.findByText(owner.email);
 
-  await handleRemoveMember(services, owner.id, { memberId: member.id });
+  await callAs(owner, removeMember, { memberId: member.id });
 
   expect(await phone.screen.findByText(/^It’s just you so far/)).toBeOnTheScreen();
   expect(phone.screen.queryByText(owner.email)).toBeNull();
@@ -86,7 +86,7 @@ test('signing out with an unsynced client edit asks first', async () => {
 
 test('keeping the account cancels its deletion', async () => {
   const user = await createUser();
-  await handleRequestDeletion(services, user.id);
+  await callAs(user, requestDeletion, {});
   const phone = await openAccount(user);
 
   await phone.press('View request');
@@ -96,13 +96,12 @@ test('keeping the account cancels its deletion', async () => {
   expect(await listUserDocuments('deletionRequests', user.id)).toEqual([]);
 });
 
-test('a phone is signed out when its account is deleted', async () => {
+test('a phone is signed out when its user document is deleted', async () => {
   const user = await createUser();
-  await handleRequestDeletion(services, user.id);
   const phone = await openAccount(user);
   await phone.screen.findByText(user.email);
 
-  await deleteAccount(services, user.id, Date.now() + DELETION_DELAY_DAYS * DAY_MS);
+  await firestore.doc(`users/${user.id}`).delete();
 
   expect(await phone.screen.findByText('Browse as guest')).toBeOnTheScreen();
   expect(phone.firebase.auth.currentUser).toBeNull();

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { getUserMessage } from '../../../contracts/errors';
 import { Button } from '../../ui/Button';
-import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { DiscardGuard } from '../../ui/DiscardGuard';
 import { FormField } from '../../ui/FormField';
 import { Intro } from '../../ui/Intro';
 import { Notice } from '../../ui/Notice';
@@ -44,8 +44,6 @@ export function SingleFieldScreen({
   const { mutate, isPending, isSuccess, error } = useMutation({ mutationFn: onSubmit });
   const submit = handleSubmit(({ value }) => mutate(value));
 
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(formState.isDirty && !isSuccess, ({ data }) => setBlockedAction(data.action));
   useEffect(() => {
     if (isSuccess) {
       navigation.goBack();
@@ -70,16 +68,7 @@ export function SingleFieldScreen({
         {error && <Notice tone="danger" message={getUserMessage(error)} />}
         {children}
       </ScrollContent>
-      <ConfirmSheet
-        isVisible={blockedAction !== null}
-        title="Discard what you typed?"
-        message="It hasn’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
-        onClose={() => setBlockedAction(null)}
-      />
+      <DiscardGuard isActive={formState.isDirty && !isSuccess} />
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ import {
   removeSalonMember,
 } from '../support/clients';
 
-const SEARCH_LABEL = 'Name, phone, email or shade';
+const SEARCH_LABEL = 'Search clients';
 
 async function createSeededSalon() {
   const owner = await createProUser({ displayName: 'Demo Owner' });

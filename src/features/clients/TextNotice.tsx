@@ -35,7 +35,7 @@ export function TextNotice({
   }
 
   return (
-    <Card tone={tone} gap="sm" aria-live="polite">
+    <Card tone={tone} aria-live="polite" style={styles.card}>
       <Column>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption">{message}</Text>
@@ -69,6 +69,7 @@ export function TextNotice({
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
   quote: { padding: spacing.md, borderRadius: radii.swatch, backgroundColor: colors.surface },
   actions: { flexWrap: 'wrap' },
 });

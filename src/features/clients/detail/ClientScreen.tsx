@@ -28,6 +28,8 @@ import { ShadesTab } from './ShadesTab';
 import type { TabProps } from './tabParts';
 import { VisitsTab } from './VisitsTab';
 
+const LONG_NAME_LENGTH = 20;
+
 const TAB_COMPONENTS: Record<ClientTab, ComponentType<TabProps>> = {
   contact: ContactTab,
   formulas: FormulasTab,
@@ -48,7 +50,10 @@ function ClientDetails({ profile, tab }: { profile: ClientProfile; tab: ClientTa
       <Row gap="lg">
         <ClientSwatch summary={summary} size={68} />
         <Column isFlexible>
-          <Text role="heading" variant="title">
+          <Text
+            role="heading"
+            variant={profile.client.name.length > LONG_NAME_LENGTH ? 'subtitle' : 'title'}
+          >
             {profile.client.name}
           </Text>
           <Text variant="caption" color="textSecondary">

@@ -9,7 +9,7 @@ import { searchClients } from '../clientSearch';
 import type { ClientSummary } from '../clientSummary';
 import { ClientRow } from './ClientRow';
 
-export const SEARCH_LABEL = 'Name, phone, email or shade';
+export const SEARCH_LABEL = 'Search clients';
 
 interface ClientListProps {
   summaries: ClientSummary[];

@@ -51,7 +51,7 @@ function DueSoonCard({ dueCount }: { dueCount: number }): ReactElement {
           <Text variant="bodyStrong">Due soon</Text>
           <Text variant="caption" color="textSecondary">
             {dueCount > 0
-              ? `${formatCount(dueCount, 'move-up')} to order hair for`
+              ? `${formatCount(dueCount, 'move-up')} to plan`
               : 'No move-ups in the next two weeks'}
           </Text>
         </Column>

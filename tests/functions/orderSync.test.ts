@@ -268,3 +268,26 @@ describe('refreshOrders', () => {
     });
   });
 });
+
+test('a second change with the same modification time is saved', async () => {
+  const user = await createUserWithoutWebhooks();
+  const order = await placeSiteOrder(user);
+  await saveStoreOrder(services, user.id, order);
+  const advancedOrder = await storeControl.advanceOrder(order.id);
+
+  await saveStoreOrder(services, user.id, { ...advancedOrder, updatedAt: order.updatedAt });
+
+  expect(await getOrderStatus(order.id)).toBe('processing');
+});
+
+test('an order is still followed after its user’s store link is revoked', async () => {
+  const user = await createUserWithoutWebhooks();
+  const order = await placeSiteOrder(user);
+  await syncOrder(services, order.id);
+  await firestore.doc(`users/${user.id}`).update({ storeCustomerId: null });
+  await storeControl.advanceOrder(order.id, 'shipped');
+
+  await syncOrder(services, order.id);
+
+  expect(await getOrderStatus(order.id)).toBe('shipped');
+});

@@ -19,12 +19,20 @@ function toOrderDocument(storeOrder: StoreOrder, userId: string): Record<string,
   };
 }
 
+/** A store's clock can be coarse, so two changes can share an `updatedAt`. */
+function isNewerThan(storeOrder: StoreOrder, stored: Order): boolean {
+  const timeDifference = Date.parse(storeOrder.updatedAt) - stored.updatedAt;
+  return timeDifference === 0
+    ? storeOrder.statusHistory.length > stored.statusHistory.length
+    : timeDifference > 0;
+}
+
 function writeOrder(firestore: Firestore, userId: string, storeOrder: StoreOrder): Promise<Order> {
   const reference = firestore.doc(`orders/${storeOrder.id}`);
   return firestore.runTransaction(async transaction => {
     const snapshot = await transaction.get(reference);
     const stored = snapshot.exists ? parseDocument(snapshot, orderSchema) : null;
-    if (stored && stored.updatedAt >= Date.parse(storeOrder.updatedAt)) {
+    if (stored && !isNewerThan(storeOrder, stored)) {
       return stored;
     }
     const document = toOrderDocument(storeOrder, userId);
@@ -47,19 +55,31 @@ export async function saveStoreOrder(
   return order;
 }
 
-/** Saves the order for the user who is linked to its customer. Does nothing without such a user. */
-export async function saveCustomerOrder(
-  services: ServerServices,
+/** A stored order keeps its user, so that it is still followed after their store link is revoked. */
+async function findOrderUserId(
+  firestore: Firestore,
   storeOrder: StoreOrder,
-): Promise<void> {
-  const owners = await services.firestore
+): Promise<string | undefined> {
+  const stored = await firestore.doc(`orders/${storeOrder.id}`).get();
+  if (stored.exists) {
+    return stored.get('userId');
+  }
+  const users = await firestore
     .collection('users')
     .where('storeCustomerId', '==', storeOrder.customerId)
     .limit(1)
     .get();
-  const [owner] = owners.docs;
-  if (owner) {
-    await saveStoreOrder(services, owner.id, storeOrder);
+  return users.docs[0]?.id;
+}
+
+/** Saves the order for its user. Does nothing when its customer is not a Weftline user. */
+export async function saveCustomerOrder(
+  services: ServerServices,
+  storeOrder: StoreOrder,
+): Promise<void> {
+  const userId = await findOrderUserId(services.firestore, storeOrder);
+  if (userId) {
+    await saveStoreOrder(services, userId, storeOrder);
   }
 }
 

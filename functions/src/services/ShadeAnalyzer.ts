@@ -1,3 +1,4 @@
+import type { NoMatchCause } from '../../../contracts/shadeMatches';
 import type { ShadeProfile } from '../matching/analysis/shadeProfile';
 
 export interface ReferenceShade {
@@ -12,8 +13,6 @@ export interface ShadeSuggestion {
   /** From 0 to 1. The confidences of one analysis sum to less than 1. */
   confidence: number;
 }
-
-export type NoMatchCause = 'too_dark' | 'blown_out' | 'not_hair' | 'far_from_every_shade';
 
 export type ShadeAnalysis =
   /** One to three suggestions, in descending order of confidence. */

@@ -69,11 +69,13 @@ export function createSodaRegistry({
   const client = ky.create({
     headers: appToken ? { 'X-App-Token': appToken } : {},
     retry: { limit: 1, maxRetryAfter: 1000 },
-    hooks: {
-      afterResponse: [
-        (_request, _options, response) =>
-          response.status === QUERY_PENDING_STATUS ? ky.retry() : undefined,
-      ],
+    // An afterResponse hook would clone the response, and on Node 20 aborting a request whose clone
+    // was cancelled raises an unhandled rejection. A pending query is retried as a 503 instead.
+    fetch: async (input, init) => {
+      const response = await fetch(input, init);
+      return response.status === QUERY_PENDING_STATUS
+        ? new Response(null, { status: 503 })
+        : response;
     },
   });
 

@@ -9,17 +9,17 @@ import { createStoreRoutes, renderOrders, renderVariantForm } from './store';
 
 export function createConsole(faults: FaultRegistry): Hono {
   return new Hono()
-    .get('/', context => {
+    .get('/', async context => {
       const sections = [
         renderAccounts(),
-        renderInbox(),
-        renderOrders(),
+        await renderInbox(),
+        await renderOrders(),
         renderVariantForm(),
         renderFaults(faults),
       ];
       return context.html(renderConsolePage('Dev console', sections));
     })
-    .get('/inbox-rows', context => context.html(renderInboxRows()))
+    .get('/inbox-rows', async context => context.html(await renderInboxRows()))
     .route('/phone', createPhoneRoutes())
     .route('/reviews', createReviewRoutes())
     .route('/store', createStoreRoutes())

@@ -1,5 +1,6 @@
 import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
+import { Linking } from 'react-native';
 import { App } from '../../src/app/App';
 import { getDevPorts, getLoopbackUrl } from '../addresses';
 import { connectDevFirebase } from '../connectDevFirebase';
@@ -7,6 +8,9 @@ import { createBrowserServices } from './adapters/createBrowserServices';
 import { createPreviewPushGateway } from './createPreviewPushGateway';
 
 declare const __PORT_OFFSET__: number;
+
+// react-native-web does not implement this method.
+Linking.openSettings = async () => alert('On a phone, this opens the settings for Weftline.');
 
 async function startPreview(): Promise<void> {
   const firebase = connectDevFirebase({

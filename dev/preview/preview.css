@@ -35,3 +35,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A phone's switch has a white thumb. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

@@ -10,8 +10,8 @@ interface CardProps extends ComponentProps<typeof Column> {
   tone?: CardTone;
 }
 
-export function Card({ tone = 'outlined', style, ...props }: CardProps): ReactElement {
-  return <Column {...props} style={[styles.card, styles[tone], style]} />;
+export function Card({ tone = 'outlined', gap = 'xs', style, ...props }: CardProps): ReactElement {
+  return <Column {...props} gap={gap} style={[styles.card, styles[tone], style]} />;
 }
 
 interface TouchableCardProps extends ComponentProps<typeof Touchable> {
@@ -23,11 +23,12 @@ export function TouchableCard({
   style,
   ...props
 }: TouchableCardProps): ReactElement {
-  return <Touchable {...props} style={[styles.card, styles[tone], style]} />;
+  return <Touchable {...props} style={[styles.card, styles.touchable, styles[tone], style]} />;
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 14, borderRadius: radii.card, borderWidth: 1, gap: spacing.xs },
+  card: { padding: 14, borderRadius: radii.card, borderWidth: 1 },
+  touchable: { gap: spacing.xs },
   outlined: { backgroundColor: colors.surface, borderColor: colors.border },
   tinted: { backgroundColor: colors.surfaceTinted, borderColor: colors.surfaceTinted },
   advice: { backgroundColor: colors.advice, borderColor: colors.adviceBorder },

@@ -34,6 +34,13 @@ const SERVER_COLLECTIONS = [
   'reviewQueue',
   'rateLimits',
   'storeEvents',
+  'matchAttempts',
+  'shadeProfiles',
+  'licenseClaims',
+  'storeLinks',
+  'applicationTasks',
+  'orderSyncCursors',
+  'catalog',
   'anyFutureCollection',
 ];
 

@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { requestDeletion } from '../../contracts/account';
 import { inviteMember, removeMember } from '../../contracts/salons';
 import {
@@ -94,6 +95,18 @@ test('keeping the account cancels its deletion', async () => {
 
   expect(await phone.screen.findByText('Delete your account?')).toBeOnTheScreen();
   expect(await listUserDocuments('deletionRequests', user.id)).toEqual([]);
+});
+
+test('a deleted account leaves nothing on the phone', async () => {
+  const user = await createUser();
+  const phone = await launchPhone(user);
+  await phone.press('Balayage');
+  await phone.press(/^Add to bag/);
+  await phone.screen.findAllByLabelText('Bag, 1 item');
+
+  await firestore.doc(`users/${user.id}`).delete();
+
+  await waitFor(() => expect([...phone.storage.entries.keys()].join()).not.toContain(user.id));
 });
 
 test('a phone is signed out when its user document is deleted', async () => {

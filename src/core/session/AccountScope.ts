@@ -101,6 +101,9 @@ export async function openAccountScope(options: ScopeOptions): Promise<AccountSc
       isClosed = true;
       queryClient.clear();
       await storage.close();
+      if (userStore.getState().isDeleted) {
+        await storage.eraseAll();
+      }
     },
   };
 }

@@ -94,7 +94,7 @@ export class DeviceStorage {
   /** Copies every value that is not `isKeptAfterSignOut` to `destination`. */
   copySessionValuesTo(destination: DeviceStorage): Promise<void> {
     return this.enqueue(async () => {
-      const entries = Object.entries(await this.keyValues.getMany(await this.listSessionKeys()));
+      const entries = Object.entries(await this.keyValues.getMany(await this.listKeys('session/')));
       await this.keyValues.setMany(
         Object.fromEntries(
           entries.map(([key, text]) => [
@@ -109,16 +109,21 @@ export class DeviceStorage {
   /** Refuses further writes, and erases every value that is not `isKeptAfterSignOut`. */
   close(): Promise<void> {
     this.isClosed = true;
-    return this.enqueue(async () => this.keyValues.removeMany(await this.listSessionKeys()));
+    return this.enqueue(async () => this.keyValues.removeMany(await this.listKeys('session/')));
+  }
+
+  /** Erases every value, also those that are `isKeptAfterSignOut`. */
+  eraseAll(): Promise<void> {
+    return this.enqueue(async () => this.keyValues.removeMany(await this.listKeys('')));
   }
 
   private getKey<Value>({ name, isKeptAfterSignOut }: StoredValue<Value>): string {
     return `${this.namespace}/${isKeptAfterSignOut ? 'kept' : 'session'}/${name}`;
   }
 
-  private async listSessionKeys(): Promise<string[]> {
+  private async listKeys(prefix: '' | 'session/'): Promise<string[]> {
     const keys = await this.keyValues.getAllKeys();
-    return keys.filter(key => key.startsWith(`${this.namespace}/session/`));
+    return keys.filter(key => key.startsWith(`${this.namespace}/${prefix}`));
   }
 
   private async readHeader(key: string): Promise<z.infer<typeof headerSchema> | null> {

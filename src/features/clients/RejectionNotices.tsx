@@ -40,5 +40,5 @@ export function RejectionNotices({ clientId }: { clientId?: string }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  notices: { flexGrow: 0, maxHeight: '55%' },
+  notices: { flexGrow: 0, flexShrink: 0, maxHeight: '70%' },
 });

@@ -1,14 +1,12 @@
 import { z } from 'zod';
 import { defineCallable } from './callable';
-import { emptySchema, idSchema, timestampSchema } from './common';
+import { emptySchema, idSchema, nameSchema, timestampSchema } from './common';
 import { defineErrors } from './errors';
 import { MAX_DISPLAY_NAME_LENGTH } from './users';
 
 export const DELETION_DELAY_DAYS = 7;
 
-export const displayNameSchema = z
-  .string()
-  .overwrite(value => value.replace(/\s+/g, ' ').trim())
+export const displayNameSchema = nameSchema
   .min(1, 'Enter your name.')
   .max(MAX_DISPLAY_NAME_LENGTH, `Use up to ${MAX_DISPLAY_NAME_LENGTH} characters.`);
 

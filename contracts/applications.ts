@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { REGISTRY_COUNTRY, ROLE_REQUIREMENTS } from './applicationRoles';
 import { defineCallable } from './callable';
-import { countryCodeSchema, emptySchema, idSchema, timestampSchema } from './common';
+import { countryCodeSchema, emptySchema, idSchema, nameSchema, timestampSchema } from './common';
 import { defineErrors } from './errors';
 import { normalizeLicenseNumber } from './licenses';
 import { MEDIA_TYPES, mediaKeySchema } from './media';
@@ -30,10 +30,7 @@ export function canApply(proStatus: ProStatus): boolean {
 }
 
 function createNameSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .overwrite(name => name.replace(/\s+/g, ' ').trim())
-    .max(maxLength, `Use at most ${maxLength} characters.`);
+  return nameSchema.max(maxLength, `Use at most ${maxLength} characters.`);
 }
 
 /** Takes the form's text. In the output, a field that the role or country is not asked for is `null`. */
@@ -88,7 +85,7 @@ export type EvidenceFile = z.infer<typeof evidenceFileSchema>;
 
 const evidenceListSchema = z.array(evidenceFileSchema).min(1).max(MAX_EVIDENCE_COUNT);
 
-export const applicationStatusSchema = proStatusSchema.exclude(['none']);
+const applicationStatusSchema = proStatusSchema.exclude(['none']);
 export type ApplicationStatus = z.infer<typeof applicationStatusSchema>;
 
 /** `applications/{id}`. The status of the latest one is the user's `proStatus`. */

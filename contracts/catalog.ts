@@ -56,7 +56,7 @@ export const shadeSchema = z.object({
 export type Shade = z.infer<typeof shadeSchema>;
 
 /** Has no price: the catalog is public, and prices belong to an account. */
-export const variantSchema = z.object({
+const variantSchema = z.object({
   id: idSchema,
   sku: z.string().min(1).max(64),
   lengthIn: z.int().min(18).max(28).nullable(),
@@ -69,7 +69,7 @@ export const variantSchema = z.object({
 });
 export type Variant = z.infer<typeof variantSchema>;
 
-export const productImageSchema = z.object({
+const productImageSchema = z.object({
   url: httpUrlSchema,
   shadeCode: shadeCodeSchema.nullable(),
 });

@@ -11,7 +11,7 @@ export const checkoutErrors = defineErrors({
     'The store hasn’t finished setting up your pro prices, so we stopped before you paid retail. Try again later.',
 });
 
-export const checkoutLineSchema = lineSchema.extend({
+const checkoutLineSchema = lineSchema.extend({
   /** The pro price that the user saw, or `null` when none was shown. It is never charged. */
   expectedUnitAmount: amountSchema.nullable(),
 });

@@ -40,7 +40,7 @@ const savedShadeValuesSchema = z.object({
 });
 
 /** Any subset of the fields that can change after creation. */
-export const editableValuesSchema = z
+const editableValuesSchema = z
   .object({ ...clientValuesSchema.shape, ...formulaValuesSchema.shape, ...visitValuesSchema.shape })
   .partial();
 export type EditableValues = z.infer<typeof editableValuesSchema>;

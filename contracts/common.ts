@@ -9,6 +9,9 @@ export const emailSchema = z
   .max(254, 'That email address is too long.')
   .pipe(z.email('Enter an email address, like name@example.com.'));
 
+/** One line of text, trimmed and with each run of whitespace reduced to one space. */
+export const nameSchema = z.string().overwrite(value => value.replace(/\s+/g, ' ').trim());
+
 /** ISO 3166-1 alpha-2. */
 export const countryCodeSchema = z.string().regex(/^[A-Z]{2}$/);
 

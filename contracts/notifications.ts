@@ -4,7 +4,7 @@ import { emptySchema, idSchema, timestampSchema } from './common';
 import { ORDER_STATUSES } from './orders';
 
 /** Decides the icon of a notification and the screen that it opens. */
-export const notificationKindSchema = z.enum([
+const notificationKindSchema = z.enum([
   ...ORDER_STATUSES,
   'pro_approved',
   'pro_update',

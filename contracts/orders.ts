@@ -21,7 +21,7 @@ export const orderStatusSchema = z.enum(ORDER_STATUSES);
 export type OrderStatus = z.infer<typeof orderStatusSchema>;
 
 /** What was bought, as it was named and priced at the time. */
-export const orderLineSchema = z.object({
+const orderLineSchema = z.object({
   variantId: idSchema,
   /** An order placed on the store's own site can exceed the app's limit of 99. */
   quantity: z.int().positive(),
@@ -45,7 +45,7 @@ export const addressSchema = z.object({
 });
 export type Address = z.infer<typeof addressSchema>;
 
-export const shippingSchema = z.object({
+const shippingSchema = z.object({
   address: addressSchema,
   /** For example "2-day". */
   methodName: z.string(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineCallable } from './callable';
-import { emailSchema, emptySchema, idSchema, timestampSchema } from './common';
+import { emailSchema, emptySchema, idSchema, nameSchema, timestampSchema } from './common';
 import { defineErrors } from './errors';
 
 export const MAX_SALON_NAME_LENGTH = 80;
@@ -73,9 +73,7 @@ export type Team = z.infer<typeof getTeam.response>;
 export const renameSalon = defineCallable({
   name: 'renameSalon',
   request: z.object({
-    name: z
-      .string()
-      .overwrite(value => value.replace(/\s+/g, ' ').trim())
+    name: nameSchema
       .min(1, 'Enter a name for your salon.')
       .max(MAX_SALON_NAME_LENGTH, `Use up to ${MAX_SALON_NAME_LENGTH} characters.`),
   }),

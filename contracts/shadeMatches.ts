@@ -17,11 +17,10 @@ export const matchErrors = defineErrors({
   shade_discontinued: 'That shade is no longer in the catalog. Choose another one.',
 });
 
-export const suggestionSchema = z.object({
+const suggestionSchema = z.object({
   shadeCode: shadeCodeSchema,
   confidence: z.number().min(0).max(1),
 });
-export type Suggestion = z.infer<typeof suggestionSchema>;
 
 /** `shadeMatches/{id}`. */
 export const shadeMatchSchema = z.object({

@@ -66,7 +66,7 @@ export const storeCheckoutSchema = z.object({
 export type StoreCheckout = z.infer<typeof storeCheckoutSchema>;
 
 /** A line that the store cannot fill. `availableQuantity` is 0 when sold out or removed. */
-export const shortageSchema = z.object({
+const shortageSchema = z.object({
   variantId: idSchema,
   availableQuantity: z.int().nonnegative(),
   unitAmount: amountSchema.nullable(),

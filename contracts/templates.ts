@@ -1,14 +1,12 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './common';
+import { idSchema, nameSchema, timestampSchema } from './common';
 import { labeledLineSchema, MAX_LINE_COUNT } from './lines';
 
 export const MAX_TEMPLATE_NAME_LENGTH = 40;
 
 /** What the user edits. A line whose quantity is 0 is removed. */
 export const templateFormSchema = z.object({
-  name: z
-    .string()
-    .overwrite(name => name.replace(/\s+/g, ' ').trim())
+  name: nameSchema
     .min(1, 'Give this template a name.')
     .max(MAX_TEMPLATE_NAME_LENGTH, `Keep the name to ${MAX_TEMPLATE_NAME_LENGTH} characters.`),
   lines: z

@@ -6,6 +6,7 @@ import { createCheckoutFunctions } from './checkout/createCheckoutFunctions';
 import { createClientFunctions } from './clients/createClientFunctions';
 import { createMatchingFunctions } from './matching/createMatchingFunctions';
 import { createMediaFunctions } from './media/createMediaFunctions';
+import { createNotificationFunctions } from './notifications/createNotificationFunctions';
 import { createOrderFunctions } from './orders/createOrderFunctions';
 import type { FunctionGroup } from './platform/FunctionGroup';
 import { createSalonFunctions } from './salons/createSalonFunctions';
@@ -25,6 +26,7 @@ export function createFunctions(createServices: () => ServerServices): FunctionG
     ...createClientFunctions(getServices),
     ...createMatchingFunctions(getServices),
     ...createMediaFunctions(getServices),
+    ...createNotificationFunctions(getServices),
     ...createOrderFunctions(getServices),
     ...createSalonFunctions(getServices),
     ...createWebhookFunctions(getServices),

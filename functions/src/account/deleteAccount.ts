@@ -1,17 +1,16 @@
-import { FieldValue, type Firestore, type Query } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { deletionRequestSchema } from '../../../contracts/account';
-import { commonErrors } from '../../../contracts/errors';
 import { getUploadPrefix, getUserPrefix } from '../../../contracts/media';
 import { erasureRequestSchema, type ErasureRequest } from '../../../contracts/storeApi';
 import { userSchema } from '../../../contracts/users';
 import { getCodeReference } from '../auth/signInCodes';
 import { parseDocument } from '../platform/documents';
+import { hasErrorCode, ignoreNotFound } from '../platform/errors';
+import { deleteQueryResults } from '../platform/queries';
 import { removeFromSalons } from '../salons/removeFromSalons';
 import { removeObjects } from '../services/ObjectStorage';
 import type { ServerServices } from '../services/ServerServices';
 import { DELETION_REQUESTS, getRequestReference } from './deletionRequests';
-
-const DELETE_BATCH_SIZE = 400;
 
 /** `erasure` exists only between the first step and the last. */
 const storedRequestSchema = deletionRequestSchema.extend({
@@ -46,18 +45,10 @@ function startDeletion(
   });
 }
 
-async function deleteMatches(query: Query): Promise<void> {
-  let matchCount: number;
-  do {
-    const { docs } = await query.select().limit(DELETE_BATCH_SIZE).get();
-    const batch = query.firestore.batch();
-    docs.forEach(({ ref }) => batch.delete(ref));
-    await batch.commit();
-    matchCount = docs.length;
-  } while (matchCount === DELETE_BATCH_SIZE);
-}
-
-/** Queries every top-level collection, so a new feature is covered once it stores `userId`. */
+/**
+ * Queries every top-level collection, so a new feature is covered once it stores `userId`. No
+ * exemption in firestore.indexes.json may cover that field.
+ */
 async function deleteDocuments(
   services: ServerServices,
   userId: string,
@@ -66,10 +57,10 @@ async function deleteDocuments(
   const { firestore } = services;
   for (const collection of await firestore.listCollections()) {
     if (collection.id !== DELETION_REQUESTS) {
-      await deleteMatches(collection.where('userId', '==', userId));
+      await deleteQueryResults(collection.where('userId', '==', userId));
     }
   }
-  await deleteMatches(firestore.collection('invitations').where('email', '==', email));
+  await deleteQueryResults(firestore.collection('invitations').where('email', '==', email));
   await getCodeReference(services, email).delete();
 }
 
@@ -79,11 +70,7 @@ async function eraseStoreAccount(
   erasure: ErasureRequest,
 ): Promise<void> {
   if (erasure.customerId) {
-    await store.unlinkAccount(erasure.customerId, `delete-${userId}`).catch((error: unknown) => {
-      if (!commonErrors.matches(error, 'not_found')) {
-        throw error;
-      }
-    });
+    await store.unlinkAccount(erasure.customerId, `delete-${userId}`).catch(ignoreNotFound);
   }
   await store.requestErasure(erasure, `erase-${userId}`);
 }
@@ -100,7 +87,7 @@ export async function deleteAccount(
     return;
   }
   await auth.deleteUser(userId).catch((error: unknown) => {
-    if ((error as { code?: unknown }).code !== 'auth/user-not-found') {
+    if (!hasErrorCode(error, 'auth/user-not-found')) {
       throw error;
     }
   });

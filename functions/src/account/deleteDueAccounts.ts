@@ -1,9 +1,9 @@
-import * as logger from 'firebase-functions/logger';
+import { processQueryResults } from '../platform/queries';
 import type { ServerServices } from '../services/ServerServices';
 import { deleteAccount } from './deleteAccount';
 import { DELETION_REQUESTS } from './deletionRequests';
 
-const PAGE_SIZE = 100;
+const CONCURRENCY = 1;
 
 /** A failed deletion stays `requested`, so the next run retries it. */
 export async function deleteDueAccounts(services: ServerServices): Promise<void> {
@@ -12,15 +12,6 @@ export async function deleteDueAccounts(services: ServerServices): Promise<void>
     .collection(DELETION_REQUESTS)
     .where('status', '==', 'requested')
     .where('dueAt', '<=', new Date(now))
-    .orderBy('dueAt')
-    .limit(PAGE_SIZE);
-  let page = await query.get();
-  while (!page.empty) {
-    for (const { id: userId } of page.docs) {
-      await deleteAccount(services, userId, now).catch((error: unknown) =>
-        logger.error(`Deletion of user ${userId} failed`, error),
-      );
-    }
-    page = await query.startAfter(page.docs.at(-1)).get();
-  }
+    .orderBy('dueAt');
+  await processQueryResults(query, CONCURRENCY, ({ id }) => deleteAccount(services, id, now));
 }

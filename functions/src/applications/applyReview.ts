@@ -15,7 +15,7 @@ import { requestStoreLink, requestStoreUnlink } from './storeLink';
 
 const OPEN_DECISIONS: Decision[] = ['approved', 'needs_info', 'rejected'];
 
-export const ALLOWED_DECISIONS: Record<ApplicationStatus, Decision[]> = {
+const ALLOWED_DECISIONS: Record<ApplicationStatus, Decision[]> = {
   submitted: OPEN_DECISIONS,
   in_review: OPEN_DECISIONS,
   needs_info: OPEN_DECISIONS,
@@ -25,15 +25,15 @@ export const ALLOWED_DECISIONS: Record<ApplicationStatus, Decision[]> = {
 };
 
 /** The database console lets staff give a field any type, or delete it. */
-const typedTextSchema = z
+const coercedTextSchema = z
   .unknown()
   .optional()
   .transform(value => String(value ?? '').trim());
 
 const staffInputSchema = z.object({
-  decision: typedTextSchema,
-  reviewerNote: typedTextSchema,
-  renewLinks: typedTextSchema.transform(text => /^(true|yes)$/i.test(text)),
+  decision: coercedTextSchema,
+  reviewerNote: coercedTextSchema,
+  renewLinks: coercedTextSchema.transform(text => /^(true|yes)$/i.test(text)),
 });
 
 export function hasStaffRequest(review: unknown): boolean {
@@ -60,10 +60,10 @@ function refuseDecision(explanation: string): Partial<ReviewDocument> {
 async function applyDecision(
   context: ApplicationContext,
   hashKey: string,
-  typedDecision: string,
+  decisionInput: string,
   note: string,
 ): Promise<Partial<ReviewDocument>> {
-  const normalizedDecision = typedDecision.toLowerCase().replace(/[\s-]+/g, '_');
+  const normalizedDecision = decisionInput.toLowerCase().replace(/[\s-]+/g, '_');
   const decision = DECISIONS.find(candidate => candidate === normalizedDecision);
   const allowedDecisions = ALLOWED_DECISIONS[context.application.status];
   const instruction = `Type ${allowedDecisions.join(' or ')}.`;
@@ -71,7 +71,7 @@ async function applyDecision(
     return refuseDecision('This person has a newer application. Decide that one.');
   }
   if (!decision) {
-    return refuseDecision(`“${typedDecision.slice(0, 40)}” is not a decision. ${instruction}`);
+    return refuseDecision(`“${decisionInput.slice(0, 40)}” is not a decision. ${instruction}`);
   }
   if (!allowedDecisions.includes(decision)) {
     return refuseDecision(`“${decision}” does not fit this application’s status. ${instruction}`);

@@ -1,9 +1,8 @@
 import { ROLE_REQUIREMENTS } from '../../../contracts/applicationRoles';
 import type { ApplicationDetails } from '../../../contracts/applications';
 import { DAY_MS } from '../../../contracts/durations';
-import { commonErrors } from '../../../contracts/errors';
 import { isRegistryState } from '../../../contracts/licenses';
-import { consumeRateLimit } from '../platform/rateLimit';
+import { tryConsumeRateLimit } from '../platform/rateLimit';
 import type { LicenseCheckResult, LicenseQuery } from '../services/LicenseRegistry';
 import type { ServerServices } from '../services/ServerServices';
 import {
@@ -38,20 +37,13 @@ async function queryRegistry(
   services: ServerServices,
   query: LicenseQuery,
 ): Promise<LicenseCheckResult | 'attempt_limit'> {
-  try {
-    await consumeRateLimit(services, {
-      action: 'licenseLookup',
-      subject: `${query.state} ${query.licenseNumber}`,
-      maxCount: MAX_DAILY_LOOKUP_COUNT,
-      windowMs: DAY_MS,
-    });
-  } catch (error) {
-    if (commonErrors.matches(error, 'rate_limited')) {
-      return 'attempt_limit';
-    }
-    throw error;
-  }
-  return services.licenseRegistry.checkLicense(query);
+  const isAllowed = await tryConsumeRateLimit(services, {
+    action: 'licenseLookup',
+    subject: `${query.state} ${query.licenseNumber}`,
+    maxCount: MAX_DAILY_LOOKUP_COUNT,
+    windowMs: DAY_MS,
+  });
+  return isAllowed ? services.licenseRegistry.checkLicense(query) : 'attempt_limit';
 }
 
 /** A registry's pass proves that a license exists, not that this account may use it. */

@@ -3,7 +3,8 @@ import * as logger from 'firebase-functions/logger';
 import { filetypemime } from 'magic-bytes.js';
 import { applicationErrors, type EvidenceFile } from '../../../contracts/applications';
 import { AppError, commonErrors } from '../../../contracts/errors';
-import { getUploadPrefix, getUserPrefix, MEDIA_TYPES, mediaErrors } from '../../../contracts/media';
+import { getUserPrefix, MEDIA_TYPES, mediaErrors } from '../../../contracts/media';
+import { assertOwnUpload } from '../media/assertOwnUpload';
 import type { ObjectStorage } from '../services/ObjectStorage';
 
 /** Longer than the signature of each accepted type. */
@@ -19,7 +20,7 @@ function createFileError(
 }
 
 /** An upload URL can be reused until it expires, so the bytes are checked at `key`. */
-async function copyAndCheck(
+async function copyAndValidateUpload(
   storage: ObjectStorage,
   upload: EvidenceFile,
   key: string,
@@ -66,14 +67,14 @@ export async function importEvidence<Result>(
   uploads: EvidenceFile[],
   commit: (evidence: EvidenceFile[]) => Promise<Result>,
 ): Promise<Result> {
-  if (uploads.some(({ key }) => !key.startsWith(getUploadPrefix(userId)))) {
-    throw commonErrors.create('forbidden', `An evidence key is not an upload of user ${userId}`);
-  }
+  uploads.forEach(({ key }) => assertOwnUpload(userId, key));
   const copies = uploads.map(upload => ({
     upload,
     key: `${getUserPrefix(userId)}evidence/${randomUUID()}`,
   }));
-  const pendingChecks = copies.map(({ upload, key }) => copyAndCheck(storage, upload, key));
+  const pendingChecks = copies.map(({ upload, key }) =>
+    copyAndValidateUpload(storage, upload, key),
+  );
   try {
     const result = await commit(await Promise.all(pendingChecks));
     await removeFiles(storage, uploads);

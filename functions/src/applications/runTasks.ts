@@ -2,6 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import { HOUR_MS } from '../../../contracts/durations';
 import { commonErrors } from '../../../contracts/errors';
 import { parseDocument } from '../platform/documents';
+import { processQueryResults } from '../platform/queries';
 import type { ServerServices } from '../services/ServerServices';
 import { announceDecision } from './announceDecision';
 import { checkLicense } from './checkLicense';
@@ -9,7 +10,7 @@ import { syncStoreLink } from './storeLink';
 import { MIN_RETRY_DELAY_MS, TASK_COLLECTION, taskSchema, type Task } from './tasks';
 
 const MAX_RETRY_DELAY_MS = HOUR_MS;
-const PAGE_SIZE = 10;
+const CONCURRENCY = 10;
 
 function runAction(services: ServerServices, { id, userId, action }: Task): Promise<void> {
   switch (action.kind) {
@@ -51,17 +52,6 @@ export async function retryTasks(services: ServerServices): Promise<void> {
   const query = services.firestore
     .collection(TASK_COLLECTION)
     .where('retryAt', '<=', new Date())
-    .orderBy('retryAt')
-    .limit(PAGE_SIZE);
-  let page = await query.get();
-  while (!page.empty) {
-    await Promise.all(
-      page.docs.map(({ ref }) =>
-        runTask(services, ref.id).catch((error: unknown) =>
-          logger.error(`${ref.path} failed`, error),
-        ),
-      ),
-    );
-    page = await query.startAfter(page.docs.at(-1)).get();
-  }
+    .orderBy('retryAt');
+  await processQueryResults(query, CONCURRENCY, ({ id }) => runTask(services, id));
 }

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { idSchema } from '../../../contracts/common';
-import { commonErrors } from '../../../contracts/errors';
 import { linkAccountRequestSchema } from '../../../contracts/storeApi';
 import { parseDocument } from '../platform/documents';
+import { ignoreNotFound } from '../platform/errors';
 import type { ServerServices } from '../services/ServerServices';
 import type { StoreClient } from '../services/StoreClient';
 import { loadContext, updateReview, type ApplicationContext } from './ApplicationContext';
@@ -24,7 +24,7 @@ type Operation = z.infer<typeof operationSchema>;
 /**
  * `storeLinks/{userId}`. A decision changes only `target`. A store call is recorded in `operation`
  * before it is sent, and is repeated with the same key until it succeeds. Only then does the next
- * one start, so a revocation cannot overtake a link call that is in flight or lost its response.
+ * one start, so a revocation cannot precede a link call that is in flight or lost its response.
  */
 const storeLinkSchema = z.object({
   applicationId: idSchema,
@@ -116,14 +116,8 @@ async function sendOperation(store: StoreClient, operation: Operation): Promise<
   if (operation.kind === 'link') {
     return store.linkAccount(operation.request, operation.idempotencyKey);
   }
-  await store
-    .unlinkAccount(operation.customerId, operation.idempotencyKey)
-    .catch((error: unknown) => {
-      // A customer that the store no longer has is not linked.
-      if (!commonErrors.matches(error, 'not_found')) {
-        throw error;
-      }
-    });
+  // A customer that the store no longer has is not linked.
+  await store.unlinkAccount(operation.customerId, operation.idempotencyKey).catch(ignoreNotFound);
   return null;
 }
 

@@ -52,7 +52,7 @@ function findChanges(
   return [...changes, ...[...removedIds].map(id => ({ id, document: null }))];
 }
 
-/** Each batch holds documents and their manifest entries, so concurrent syncs keep them in step. */
+/** Each batch holds documents and their manifest entries, so the two always agree. */
 async function writeChanges(
   firestore: Firestore,
   collectionName: CollectionName,

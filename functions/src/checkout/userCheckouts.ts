@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../../contracts/durations';
-import { commonErrors } from '../../../contracts/errors';
 import type { StoreCheckout } from '../../../contracts/storeApi';
 import { createDocumentOnce } from '../platform/documents';
+import { ignoreNotFound } from '../platform/errors';
 import type { ServerServices } from '../services/ServerServices';
 
 /** How long a phone that was closed during payment can still confirm its checkout. */
@@ -30,10 +30,5 @@ export async function findUserCheckout(
   if (record.get('userId') !== userId) {
     return null;
   }
-  return store.getCheckout(checkoutId).catch((error: unknown) => {
-    if (commonErrors.matches(error, 'not_found')) {
-      return null;
-    }
-    throw error;
-  });
+  return store.getCheckout(checkoutId).catch(ignoreNotFound);
 }

@@ -1,5 +1,4 @@
 import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 import {
   CLIENT_COLLECTIONS,
   getClientPhotoKey,
@@ -7,12 +6,13 @@ import {
   getCollectionPath,
 } from '../../../contracts/clients';
 import { DAY_MS } from '../../../contracts/durations';
+import { deleteQueryResults, processQueryResults } from '../platform/queries';
 import { removeObjects } from '../services/ObjectStorage';
 import type { ServerServices } from '../services/ServerServices';
 
 /** Leaves time for an undo that was queued on a phone without a connection. */
 export const PURGE_DELAY_MS = 7 * DAY_MS;
-const PAGE_SIZE = 100;
+const CONCURRENCY = 100;
 
 async function removeClientData(
   { firestore, storage }: ServerServices,
@@ -20,12 +20,8 @@ async function removeClientData(
   clientId: string,
 ): Promise<void> {
   await removeObjects(storage, getClientPhotoPrefix(salonId, clientId));
-  const records = await firestore
-    .collection(getCollectionPath(salonId, 'clientRecords'))
-    .where('clientId', '==', clientId)
-    .select()
-    .get();
-  await Promise.all(records.docs.map(record => record.ref.delete()));
+  const records = firestore.collection(getCollectionPath(salonId, 'clientRecords'));
+  await deleteQueryResults(records.where('clientId', '==', clientId));
 }
 
 async function purgeEntry(services: ServerServices, entry: QueryDocumentSnapshot): Promise<void> {
@@ -54,22 +50,10 @@ async function purgeEntry(services: ServerServices, entry: QueryDocumentSnapshot
 /** Reduces each client and record that was deleted `PURGE_DELAY_MS` ago to a tombstone. */
 export async function purgeDeletedClients(services: ServerServices): Promise<void> {
   for (const collection of CLIENT_COLLECTIONS) {
-    const firstPage = services.firestore
+    const query = services.firestore
       .collectionGroup(collection)
       .where('deletedAt', '<', new Date(Date.now() - PURGE_DELAY_MS))
-      .orderBy('deletedAt')
-      .limit(PAGE_SIZE);
-    let cursor: QueryDocumentSnapshot | undefined;
-    do {
-      const { docs: entries } = await (cursor ? firstPage.startAfter(cursor) : firstPage).get();
-      await Promise.all(
-        entries.map(entry =>
-          purgeEntry(services, entry).catch((error: unknown) =>
-            logger.error(`Could not purge ${entry.ref.path}`, error),
-          ),
-        ),
-      );
-      cursor = entries[PAGE_SIZE - 1];
-    } while (cursor);
+      .orderBy('deletedAt');
+    await processQueryResults(query, CONCURRENCY, entry => purgeEntry(services, entry));
   }
 }

@@ -1,13 +1,12 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { SECOND_MS } from '../../../contracts/durations';
-import { commonErrors } from '../../../contracts/errors';
-import { getUploadPrefix } from '../../../contracts/media';
 import {
   getQuotaDate,
   matchErrors,
   shadeMatchSchema,
   type MatchOutcome,
 } from '../../../contracts/shadeMatches';
+import { assertOwnUpload } from '../media/assertOwnUpload';
 import { parseDocument } from '../platform/documents';
 import type { ServerServices } from '../services/ServerServices';
 import { closeAttempt, openAttempt, type MatchAttempt } from './matchAttempts';
@@ -63,9 +62,7 @@ export async function handleAnalyzePhoto(
   if (!hasConsent) {
     throw matchErrors.create('consent_required', 'hasConsent is false');
   }
-  if (!uploadKey.startsWith(getUploadPrefix(userId))) {
-    throw commonErrors.create('forbidden', `uploadKey is outside the prefix of user ${userId}`);
-  }
+  assertOwnUpload(userId, uploadKey);
   const attempt = await openAttempt(services, userId, uploadKey);
   try {
     const existingMatch = await findMatch(services.firestore, attempt.matchId);

@@ -6,11 +6,12 @@ import { MINUTE_MS } from '../../../contracts/durations';
 import { getUserPrefix } from '../../../contracts/media';
 import { parseDocument } from '../platform/documents';
 import { computeKeyedHash } from '../platform/hash';
+import { processQueryResults } from '../platform/queries';
 import type { ServerServices } from '../services/ServerServices';
 
 /** Exceeds the function's timeout, so an older attempt cannot still be running. */
 const ABANDONED_ATTEMPT_AGE_MS = 10 * MINUTE_MS;
-const PAGE_SIZE = 50;
+const CONCURRENCY = 50;
 
 /** `matchAttempts/{id}`: lists the files of one request until they are cleaned up. */
 const matchAttemptSchema = z.object({
@@ -65,12 +66,8 @@ export async function closeAbandonedAttempts(services: ServerServices): Promise<
   const query = services.firestore
     .collection('matchAttempts')
     .where('startedAt', '<', new Date(Date.now() - ABANDONED_ATTEMPT_AGE_MS))
-    .orderBy('startedAt')
-    .limit(PAGE_SIZE);
-  let page = await query.get();
-  while (!page.empty) {
-    const attempts = page.docs.map(document => parseDocument(document, matchAttemptSchema));
-    await Promise.all(attempts.map(attempt => closeAttempt(services, attempt)));
-    page = await query.startAfter(page.docs.at(-1)).get();
-  }
+    .orderBy('startedAt');
+  await processQueryResults(query, CONCURRENCY, snapshot =>
+    closeAttempt(services, parseDocument(snapshot, matchAttemptSchema)),
+  );
 }

@@ -15,6 +15,7 @@ import {
   type ShadeMatch,
 } from '../../../contracts/shadeMatches';
 import { parseDocument } from '../platform/documents';
+import { hasErrorCode } from '../platform/errors';
 
 // This module uses increments and preconditions, because concurrent transactions on one document
 // block each other for seconds.
@@ -77,7 +78,7 @@ export async function commitMatch(
       .create(firestore.doc(`shadeMatches/${id}`), { ...fields, createdAt: new Date(createdAt) })
       .commit();
   } catch (error) {
-    if ((error as { code?: unknown }).code !== GrpcStatus.FAILED_PRECONDITION) {
+    if (!hasErrorCode(error, GrpcStatus.FAILED_PRECONDITION)) {
       throw error;
     }
     // Another request changed the quota after it was read.

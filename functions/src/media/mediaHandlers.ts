@@ -9,16 +9,11 @@ import {
   mediaErrors,
   type MediaType,
 } from '../../../contracts/media';
-import { consumeRateLimit } from '../platform/rateLimit';
+import { tryConsumeRateLimit } from '../platform/rateLimit';
 import type { ServerServices } from '../services/ServerServices';
+import { assertOwnUpload } from './assertOwnUpload';
 
 export const MAX_DAILY_UPLOAD_COUNT = 200;
-
-function assertOwnUpload(userId: string, key: string): void {
-  if (!key.startsWith(getUploadPrefix(userId))) {
-    throw commonErrors.create('forbidden', `key is outside the upload prefix of user ${userId}`);
-  }
-}
 
 async function canDownload(firestore: Firestore, userId: string, key: string): Promise<boolean> {
   if (key.startsWith(getUploadPrefix(userId)) || key.startsWith(getUserPrefix(userId))) {
@@ -42,17 +37,15 @@ export async function handleCreateUploadUrl(
   { key, mediaType, byteCount }: { key: string; mediaType: MediaType; byteCount: number },
 ): Promise<{ url: string }> {
   assertOwnUpload(userId, key);
-  await consumeRateLimit(services, {
+  const isAllowed = await tryConsumeRateLimit(services, {
     action: 'upload',
     subject: userId,
     maxCount: MAX_DAILY_UPLOAD_COUNT,
     windowMs: DAY_MS,
-  }).catch((error: unknown) => {
-    // The text of `rate_limited` promises a wait of minutes, and this window is a day.
-    throw commonErrors.matches(error, 'rate_limited')
-      ? mediaErrors.create('upload_limit_reached', `User ${userId} reached the upload limit`)
-      : error;
   });
+  if (!isAllowed) {
+    throw mediaErrors.create('upload_limit_reached', `User ${userId} reached the upload limit`);
+  }
   return { url: await services.storage.createUploadUrl(key, mediaType, byteCount) };
 }
 

@@ -1,6 +1,5 @@
+import { drainQuery } from '../platform/queries';
 import type { ServerServices } from '../services/ServerServices';
-
-const BATCH_SIZE = 500;
 
 /** Works newest first, so that the notifications on screen change with the first batch. */
 export async function markAllRead(
@@ -13,15 +12,7 @@ export async function markAllRead(
     .where('userId', '==', userId)
     .where('read', '==', false)
     .where('createdAt', '<=', new Date(maxCreatedAt))
-    .orderBy('createdAt', 'desc')
-    .select()
-    .limit(BATCH_SIZE);
-  let page = await unreadQuery.get();
-  while (!page.empty) {
-    const batch = firestore.batch();
-    page.forEach(notification => batch.update(notification.ref, { read: true }));
-    await batch.commit();
-    page = await unreadQuery.get();
-  }
+    .orderBy('createdAt', 'desc');
+  await drainQuery(unreadQuery, (batch, reference) => batch.update(reference, { read: true }));
   return {};
 }

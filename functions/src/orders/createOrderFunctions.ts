@@ -1,7 +1,5 @@
 import { onSchedule } from 'firebase-functions/scheduler';
-import { markNotificationsRead } from '../../../contracts/notifications';
 import { refreshOrders } from '../../../contracts/orderSync';
-import { markAllRead } from '../notifications/markAllRead';
 import { createCallable } from '../platform/callables';
 import type { FunctionGroup } from '../platform/FunctionGroup';
 import type { GetServices } from '../services/ServerServices';
@@ -9,7 +7,7 @@ import { reconcileOrders, refreshUserOrders } from './reconcileOrders';
 
 export function createOrderFunctions(getServices: GetServices): FunctionGroup {
   return {
-    markNotificationsRead: createCallable(getServices, markNotificationsRead, markAllRead),
+    // The first call imports every earlier order, and can continue after the app's timeout.
     refreshOrders: createCallable(getServices, refreshOrders, refreshUserOrders, {
       timeoutSeconds: 540,
     }),

@@ -11,7 +11,15 @@ function toOrderDocument(storeOrder: StoreOrder, userId: string): Record<string,
     .map(({ status, occurredAt }) => ({ status, occurredAt: new Date(occurredAt) }))
     .sort((first, second) => first.occurredAt.getTime() - second.occurredAt.getTime());
   return {
-    ...{ userId, number, lines, currency, subtotal, tax, total, shipping, checkoutId },
+    userId,
+    number,
+    lines,
+    currency,
+    subtotal,
+    tax,
+    total,
+    shipping,
+    checkoutId,
     statusHistory,
     status: statusHistory.at(-1)?.status,
     createdAt: new Date(storeOrder.createdAt),

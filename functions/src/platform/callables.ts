@@ -11,7 +11,7 @@ import type { Callable } from '../../../contracts/callable';
 import { AppError, commonErrors, type ErrorDetails } from '../../../contracts/errors';
 import type { GetServices, ServerServices } from '../services/ServerServices';
 
-export type CloudCallable = CallableFunction<unknown, Promise<unknown>>;
+type CloudCallable = CallableFunction<unknown, Promise<unknown>>;
 
 /** `caller` is the user ID for a signed-in callable, and the IP address for a public one. */
 type Handler<Request extends z.ZodType, Response extends z.ZodType> = (

@@ -6,6 +6,7 @@ import {
 } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { commonErrors } from '../../../contracts/errors';
+import { hasErrorCode } from './errors';
 
 /** Returns the validated document with its `id`. Throws `not_found` when it does not exist. */
 export function parseDocument<Schema extends z.ZodType>(
@@ -27,7 +28,7 @@ export async function createDocumentOnce(
     await reference.create(data);
     return true;
   } catch (error) {
-    if ((error as { code?: unknown }).code === GrpcStatus.ALREADY_EXISTS) {
+    if (hasErrorCode(error, GrpcStatus.ALREADY_EXISTS)) {
       return false;
     }
     throw error;

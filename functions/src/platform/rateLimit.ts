@@ -16,20 +16,30 @@ interface RateLimitWindow {
   expiresAt: Timestamp;
 }
 
-/** Counts one request, or rejects with `rate_limited` when the window already holds `maxCount`. */
-export async function consumeRateLimit(
+/** Counts one request. Returns false, and counts nothing, when the window holds `maxCount`. */
+export function tryConsumeRateLimit(
   { firestore, hashKey }: ServerServices,
   { action, subject, maxCount, windowMs }: RateLimit,
-): Promise<void> {
+): Promise<boolean> {
   const reference = firestore.doc(`rateLimits/${computeKeyedHash(hashKey, action, subject)}`);
-  await firestore.runTransaction(async transaction => {
+  return firestore.runTransaction(async transaction => {
     const window = (await transaction.get(reference)).data() as RateLimitWindow | undefined;
     if (!window || window.expiresAt.toMillis() <= Date.now()) {
       transaction.set(reference, { count: 1, expiresAt: new Date(Date.now() + windowMs) });
-    } else if (window.count < maxCount) {
-      transaction.update(reference, { count: window.count + 1 });
-    } else {
-      throw commonErrors.create('rate_limited', `${action} exceeded maxCount=${maxCount}`);
+      return true;
     }
+    if (window.count >= maxCount) {
+      return false;
+    }
+    transaction.update(reference, { count: window.count + 1 });
+    return true;
   });
+}
+
+/** Counts one request, or rejects with `rate_limited`, whose text asks for a wait of minutes. */
+export async function consumeRateLimit(services: ServerServices, limit: RateLimit): Promise<void> {
+  if (!(await tryConsumeRateLimit(services, limit))) {
+    const message = `${limit.action} exceeded maxCount=${limit.maxCount}`;
+    throw commonErrors.create('rate_limited', message);
+  }
 }

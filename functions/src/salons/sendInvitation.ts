@@ -1,5 +1,4 @@
 import { DAY_MS } from '../../../contracts/durations';
-import { commonErrors } from '../../../contracts/errors';
 import {
   INVITATION_LIFETIME_DAYS,
   isInvitationPending,
@@ -7,7 +6,7 @@ import {
   salonErrors,
   type Invitation,
 } from '../../../contracts/salons';
-import { consumeRateLimit } from '../platform/rateLimit';
+import { tryConsumeRateLimit } from '../platform/rateLimit';
 import type { Email } from '../services/Mailer';
 import type { ServerServices } from '../services/ServerServices';
 import { getMemberName, notifySalonUpdate } from './salonNotifications';
@@ -15,17 +14,16 @@ import { runSalonTransaction } from './SalonTransaction';
 
 export const MAX_DAILY_INVITATION_COUNT = 50;
 
-function consumeInvitationLimit(services: ServerServices, userId: string): Promise<void> {
-  return consumeRateLimit(services, {
+async function consumeInvitationLimit(services: ServerServices, userId: string): Promise<void> {
+  const isAllowed = await tryConsumeRateLimit(services, {
     action: 'inviteMember',
     subject: userId,
     maxCount: MAX_DAILY_INVITATION_COUNT,
     windowMs: DAY_MS,
-  }).catch((error: unknown) => {
-    throw commonErrors.matches(error, 'rate_limited')
-      ? salonErrors.create('invitation_limit_reached', `User ${userId} reached the daily limit`)
-      : error;
   });
+  if (!isAllowed) {
+    throw salonErrors.create('invitation_limit_reached', `User ${userId} reached the daily limit`);
+  }
 }
 
 function createInvitation(

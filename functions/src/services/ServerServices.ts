@@ -16,7 +16,7 @@ export interface ServerServices {
   licenseRegistry: LicenseRegistry;
   pushSender: PushSender;
   shadeAnalyzer: ShadeAnalyzer;
-  /** The HMAC key for sign-in codes and rate limit subjects. */
+  /** The HMAC key of `computeKeyedHash`. */
   hashKey: string;
 }
 

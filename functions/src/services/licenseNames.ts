@@ -16,24 +16,24 @@ function splitPersonName(name: string): string[] {
 }
 
 /**
- * Returns every `{first} {last}` that `name` can be read as, because either part can have
- * several words ("Mary Ann", "de la Cruz"). A single word has no reading.
+ * Returns every `{first} {last}` that `name` can be split into, because either part can have
+ * several words ("Mary Ann", "de la Cruz"). A single word has no candidate.
  */
-function listNameReadings(name: string): string[] {
+function listNameCandidates(name: string): string[] {
   const words = splitPersonName(name);
-  const readings: string[] = [];
+  const candidates: string[] = [];
   for (let firstEnd = 1; firstEnd < words.length; firstEnd++) {
     for (let lastStart = firstEnd; lastStart < words.length; lastStart++) {
-      readings.push(`${words.slice(0, firstEnd).join('')} ${words.slice(lastStart).join('')}`);
+      candidates.push(`${words.slice(0, firstEnd).join('')} ${words.slice(lastStart).join('')}`);
     }
   }
-  return readings;
+  return candidates;
 }
 
 /** True when both the first and the last name agree. Middle names are ignored. */
 export function isSamePersonName(typedName: string, registeredName: string): boolean {
-  const registeredReadings = new Set(listNameReadings(registeredName));
-  return listNameReadings(typedName).some(reading => registeredReadings.has(reading));
+  const registeredCandidates = new Set(listNameCandidates(registeredName));
+  return listNameCandidates(typedName).some(candidate => registeredCandidates.has(candidate));
 }
 
 function normalizeBusinessName(name: string): string {

@@ -1,4 +1,7 @@
-import { endOfDay, isFuture, parse, parseISO } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
+import { isFuture } from 'date-fns/isFuture';
+import { parse } from 'date-fns/parse';
+import { parseISO } from 'date-fns/parseISO';
 import * as logger from 'firebase-functions/logger';
 import ky from 'ky';
 import { z } from 'zod';

@@ -17,7 +17,7 @@ export function BagButton({ isOnBlack = false }: { isOnBlack?: boolean }): React
       color={isOnBlack ? 'textOnBlack' : 'text'}
       isFilled={!isOnBlack}
       badgeCount={lineCount}
-      onPress={() => navigation.navigate('Bag')}
+      onPress={() => navigation.navigate('Bag', undefined, { pop: true })}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../ui/IconButton';
@@ -24,9 +24,17 @@ export function StepScreen({
   const stepIndex = useStore(answerStore, ({ step }) => STEPS.indexOf(step));
   const previousStep = STEPS[stepIndex - 1];
   const progressLabel = `Step ${stepIndex + 1} of ${STEPS.length}`;
+  const isClosing = useRef(false);
+
+  function closeScreen(): void {
+    isClosing.current = true;
+    navigation.dispatch(StackActions.pop());
+  }
 
   usePreventRemove(previousStep !== undefined, ({ data: { action } }) => {
-    if (action.type === 'GO_BACK') {
+    // The iOS back swipe dispatches POP, as `closeScreen` does.
+    const isBackSwipe = action.type === 'POP' && !isClosing.current;
+    if (action.type === 'GO_BACK' || isBackSwipe) {
       answerStore.setState({ step: previousStep });
     } else {
       navigation.dispatch(action);
@@ -38,11 +46,7 @@ export function StepScreen({
       title="Pro Access"
       headerAction={
         previousStep && (
-          <IconButton
-            icon="close"
-            accessibilityLabel="Finish later"
-            onPress={() => navigation.dispatch(StackActions.pop())}
-          />
+          <IconButton icon="close" accessibilityLabel="Finish later" onPress={closeScreen} />
         )
       }
       footer={footer}

@@ -24,10 +24,14 @@ export function SignInScreen({ route }: ScreenProps<AuthRoutes['SignIn']>): Reac
   });
   const codeRequest = useMutation({
     mutationFn: (email: string) => callFunction(requestCode, { email }),
-    onSuccess: (_response, email) =>
-      navigation.navigate('SignInCode', { email, destination: route.params?.destination }),
   });
-  const submit = handleSubmit(({ email }) => codeRequest.mutate(email));
+  const submit = handleSubmit(({ email }) =>
+    // A callback passed to `mutate` does not run after the user has left the screen.
+    codeRequest.mutate(email, {
+      onSuccess: () =>
+        navigation.navigate('SignInCode', { email, destination: route.params?.destination }),
+    }),
+  );
 
   return (
     <Screen

@@ -20,7 +20,10 @@ export function AddToBagBar({ item }: { item: CatalogItem }): ReactElement {
     const { cappedLines, rejectedLines } = bagStore
       .getState()
       .addLines([createLine(item, quantity)]);
-    const viewBag = { label: 'View bag', onPress: () => navigation.navigate('Bag') };
+    const viewBag = {
+      label: 'View bag',
+      onPress: () => navigation.navigate('Bag', undefined, { pop: true }),
+    };
     if (rejectedLines.length > 0) {
       showToast(LINE_LIMIT_MESSAGE, viewBag);
     } else if (cappedLines.length > 0) {

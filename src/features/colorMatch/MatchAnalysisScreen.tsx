@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../core/navigation';
 import type { LocalFile } from '../../core/services/deviceServices';
@@ -15,13 +15,15 @@ export function MatchAnalysisScreen({
 }: ScreenProps<ColorMatchRoutes['MatchAnalysis']>): ReactElement {
   const { photo, clientId } = route.params;
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { result, error, uploadFraction, retry } = usePhotoAnalysis(photo);
 
   useEffect(() => {
-    if (result?.outcome === 'match') {
+    // `replace` acts on the top screen, which a tapped notification can have opened meanwhile.
+    if (isFocused && result?.outcome === 'match') {
       navigation.dispatch(StackActions.replace('MatchResults', { match: result.match, clientId }));
     }
-  }, [navigation, result, clientId]);
+  }, [navigation, isFocused, result, clientId]);
 
   function replacePhoto(newPhoto: LocalFile): void {
     navigation.dispatch(StackActions.replace('MatchAnalysis', { photo: newPhoto, clientId }));

@@ -20,13 +20,20 @@ export function TeamMemberScreen({ route }: ScreenProps<SalonRoutes['TeamMember'
   const name = member.displayName || member.email;
   const request = { memberId: member.id };
 
+  function closeScreen(): void {
+    // The user can leave during the request, and `goBack` would then remove another screen.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   function confirmTransfer(): void {
     confirmAction({
       title: `Make ${name} the owner?`,
       message: 'You stay on the team with the same clients. Only the new owner can undo this.',
       confirmLabel: 'Transfer ownership',
       successMessage: `${name} now owns the salon`,
-      run: () => callFunction(transferOwnership, request).then(() => navigation.goBack()),
+      run: () => callFunction(transferOwnership, request).then(closeScreen),
     });
   }
 
@@ -37,7 +44,7 @@ export function TeamMemberScreen({ route }: ScreenProps<SalonRoutes['TeamMember'
       confirmLabel: 'Remove',
       isDestructive: true,
       successMessage: `${name} was removed`,
-      run: () => callFunction(removeMember, request).then(() => navigation.goBack()),
+      run: () => callFunction(removeMember, request).then(closeScreen),
     });
   }
 

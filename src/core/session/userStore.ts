@@ -1,4 +1,10 @@
-import { doc, getDocFromServer, onSnapshot, type Firestore } from 'firebase/firestore';
+import {
+  doc,
+  getDocFromServer,
+  onSnapshot,
+  type DocumentSnapshot,
+  type Firestore,
+} from 'firebase/firestore';
 import { createStore, type StoreApi } from 'zustand';
 import { hasProAccess, userSchema, type User } from '../../../contracts/users';
 import { parseDocument } from '../firebase/documents';
@@ -46,14 +52,25 @@ export async function openUserStore(
     : await storage.read(STORED_USER);
   const store = createStore<UserState>(() => toSignedInState(initialUser));
 
+  function applySnapshot(snapshot: DocumentSnapshot): void {
+    let user: User;
+    try {
+      user = parseDocument(snapshot, userSchema);
+    } catch {
+      // An exception in a Firestore listener is uncaught, which terminates a release build.
+      console.warn('The user document does not match userSchema');
+      return;
+    }
+    store.setState(toSignedInState(user));
+    storage.writeCache(STORED_USER, user);
+  }
+
   function listen(): () => void {
     return onSnapshot(
       reference,
       snapshot => {
         if (snapshot.exists()) {
-          const user = parseDocument(snapshot, userSchema);
-          store.setState(toSignedInState(user));
-          storage.writeCache(STORED_USER, user);
+          applySnapshot(snapshot);
         } else if (!snapshot.metadata.fromCache) {
           store.setState({ isDeleted: true });
         }

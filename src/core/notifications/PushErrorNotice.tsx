@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { getUserMessage } from '../../../contracts/errors';
 import { Notice } from '../../ui/Notice';
-import { OPEN_SETTINGS_ACTION, pushErrors } from './usePushSetting';
+import { OPEN_SETTINGS_ACTION } from '../openSettingsAction';
+import { pushErrors } from './usePushSetting';
 
 export function PushErrorNotice({ error }: { error: Error }): ReactElement {
   const message = getUserMessage(error);

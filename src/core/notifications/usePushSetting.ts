@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { doc, updateDoc, type Firestore } from 'firebase/firestore';
-import { Linking } from 'react-native';
 import { z } from 'zod';
 import { commonErrors, defineErrors } from '../../../contracts/errors';
 import { toAppError } from '../firebase/documents';
@@ -12,11 +11,6 @@ export const pushErrors = defineErrors({
   permission_denied:
     'Notifications are off for Weftline. Allow them in your phone’s Settings, then turn them on here.',
 });
-
-export const OPEN_SETTINGS_ACTION = {
-  label: 'Open Settings',
-  onPress: (): void => void Linking.openSettings(),
-};
 
 /** True once the user has answered the offer or used the switch on this phone. */
 export const HAS_CHOSEN_PUSH: StoredValue<boolean> = {

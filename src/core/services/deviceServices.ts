@@ -10,6 +10,12 @@ export const deviceErrors = defineErrors({
   unreadable_file: 'We couldn’t open that file. Choose another one.',
 });
 
+export function isPermissionError(error: unknown): boolean {
+  return (
+    deviceErrors.matches(error, 'camera_denied') || deviceErrors.matches(error, 'library_denied')
+  );
+}
+
 export interface KeyValueStorage {
   getMany(keys: string[]): Promise<Record<string, string | null>>;
   /** Writes all entries or none. */

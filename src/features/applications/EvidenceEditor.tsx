@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { MAX_EVIDENCE_COUNT } from '../../../contracts/applications';
 import { getUserMessage } from '../../../contracts/errors';
+import { OPEN_SETTINGS_ACTION } from '../../core/openSettingsAction';
+import { isPermissionError } from '../../core/services/deviceServices';
 import { useServices } from '../../core/services/ServicesContext';
 import { TouchableCard } from '../../ui/Card';
 import { Icon, type IconName } from '../../ui/Icon';
@@ -68,7 +70,13 @@ export function EvidenceEditor({ evidenceStore }: { evidenceStore: EvidenceStore
           ? `That’s the limit of ${MAX_EVIDENCE_COUNT} files. Remove one to add another.`
           : `Up to ${MAX_EVIDENCE_COUNT} photos or PDFs, 10 MB each. Only you and our review team can see them.`}
       </Text>
-      {selection.error && <Notice tone="danger" message={getUserMessage(selection.error)} />}
+      {selection.error && (
+        <Notice
+          tone="danger"
+          message={getUserMessage(selection.error)}
+          actions={isPermissionError(selection.error) ? [OPEN_SETTINGS_ACTION] : undefined}
+        />
+      )}
     </Column>
   );
 }

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 import { getUserMessage } from '../../../contracts/errors';
-import { deviceErrors, type PhotoRequest } from '../../core/services/deviceServices';
+import { OPEN_SETTINGS_ACTION } from '../../core/openSettingsAction';
+import {
+  deviceErrors,
+  isPermissionError,
+  type PhotoRequest,
+} from '../../core/services/deviceServices';
 import { ListGroup, ListRow } from '../../ui/ListGroup';
 import { Notice } from '../../ui/Notice';
 import { Sheet, type SheetProps } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-
-const SETTINGS_ACTIONS = [{ label: 'Open Settings', onPress: () => Linking.openSettings() }];
 
 interface PhotoSourceSheetProps extends Omit<SheetProps, 'title'> {
   /** The failure of the last pick, or `null`. */
@@ -20,16 +22,16 @@ export function PhotoSourceSheet({
   onSelect,
   ...sheetProps
 }: PhotoSourceSheetProps): ReactElement {
-  const isCameraDenied = deviceErrors.matches(error, 'camera_denied');
-  const isPermissionDenied = isCameraDenied || deviceErrors.matches(error, 'library_denied');
-  const canUseCamera = !isCameraDenied && !deviceErrors.matches(error, 'camera_unavailable');
+  const canUseCamera =
+    !deviceErrors.matches(error, 'camera_denied') &&
+    !deviceErrors.matches(error, 'camera_unavailable');
   return (
     <Sheet {...sheetProps} title="Add a photo">
       <Text color="textSecondary">You’ll crop it to the hair next.</Text>
       {error !== null && (
         <Notice
           message={getUserMessage(error)}
-          actions={isPermissionDenied ? SETTINGS_ACTIONS : undefined}
+          actions={isPermissionError(error) ? [OPEN_SETTINGS_ACTION] : undefined}
         />
       )}
       <ListGroup>

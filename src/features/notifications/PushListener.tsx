@@ -4,11 +4,8 @@ import { useEffect } from 'react';
 import { notificationSchema } from '../../../contracts/notifications';
 import type { PushMessage } from '../../../contracts/push';
 import { parseDocument } from '../../core/firebase/documents';
-import {
-  OPEN_SETTINGS_ACTION,
-  pushErrors,
-  writePushOptIn,
-} from '../../core/notifications/usePushSetting';
+import { pushErrors, writePushOptIn } from '../../core/notifications/usePushSetting';
+import { OPEN_SETTINGS_ACTION } from '../../core/openSettingsAction';
 import { useServices } from '../../core/services/ServicesContext';
 import { useUser } from '../../core/session/sessionHooks';
 import { showToast } from '../../ui/toast';

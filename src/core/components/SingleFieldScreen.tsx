@@ -1,18 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { getUserMessage } from '../../../contracts/errors';
 import { Button } from '../../ui/Button';
-import { DiscardGuard } from '../../ui/DiscardGuard';
 import { FormField } from '../../ui/FormField';
 import { Intro } from '../../ui/Intro';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import type { TextFieldProps } from '../../ui/TextField';
+import { ExitGuard } from './ExitGuard';
 
 interface SingleFieldScreenProps {
   title: string;
@@ -36,19 +35,12 @@ export function SingleFieldScreen({
   onSubmit,
   children,
 }: PropsWithChildren<SingleFieldScreenProps>): ReactElement {
-  const navigation = useNavigation();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ value: schema })),
     defaultValues: { value: initialValue },
   });
   const { mutate, isPending, isSuccess, error } = useMutation({ mutationFn: onSubmit });
   const submit = handleSubmit(({ value }) => mutate(value));
-
-  useEffect(() => {
-    if (isSuccess) {
-      navigation.goBack();
-    }
-  }, [isSuccess, navigation]);
 
   return (
     <Screen
@@ -68,7 +60,7 @@ export function SingleFieldScreen({
         {error && <Notice tone="danger" message={getUserMessage(error)} />}
         {children}
       </ScrollContent>
-      <DiscardGuard isActive={formState.isDirty && !isSuccess} />
+      <ExitGuard isDirty={formState.isDirty} isFinished={isSuccess} />
     </Screen>
   );
 }

@@ -1,11 +1,10 @@
-import { doc, runTransaction } from 'firebase/firestore';
+import { doc } from 'firebase/firestore';
 import type { ReactElement } from 'react';
 import { displayNameSchema } from '../../../contracts/account';
-import { commonErrors } from '../../../contracts/errors';
 import { SingleFieldScreen } from '../../core/components/SingleFieldScreen';
-import { toAppError } from '../../core/firebase/documents';
+import { useCommitWrite } from '../../core/firebase/useCommitWrite';
 import { useServices } from '../../core/services/ServicesContext';
-import { useAccount, useIsOnline, useUser } from '../../core/session/sessionHooks';
+import { useAccount, useUser } from '../../core/session/sessionHooks';
 import { ListGroup, ListRow } from '../../ui/ListGroup';
 import { showToast } from '../../ui/toast';
 
@@ -13,18 +12,12 @@ export function ProfileScreen(): ReactElement {
   const { firestore } = useServices();
   const { userId } = useAccount();
   const user = useUser();
-  const isOnline = useIsOnline();
+  const commitWrite = useCommitWrite();
 
   async function saveName(displayName: string): Promise<void> {
-    if (!isOnline) {
-      throw commonErrors.create('offline', 'Saving displayName needs a connection');
-    }
-    // Without a server, a transaction fails and a plain write never settles.
-    await runTransaction(firestore, async transaction => {
-      transaction.update(doc(firestore, `users/${userId}`), { displayName });
-    }).catch((error: unknown) => {
-      throw toAppError(error);
-    });
+    await commitWrite(transaction =>
+      transaction.update(doc(firestore, `users/${userId}`), { displayName }),
+    );
     showToast('Name saved');
   }
 

@@ -1,13 +1,11 @@
-import { customAlphabet } from 'nanoid/non-secure';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import { evidenceFileSchema, MAX_FILE_NAME_LENGTH } from '../../../contracts/applications';
 import { commonErrors, getUserMessage } from '../../../contracts/errors';
 import { getUploadPrefix, MAX_UPLOAD_BYTE_COUNT, mediaErrors } from '../../../contracts/media';
+import { createId } from '../../core/createId';
 import type { LocalFile } from '../../core/services/deviceServices';
 import type { AccountScope } from '../../core/session/AccountScope';
-
-const createFileId = customAlphabet('0123456789abcdefghijklmnopqrstuvwxyz', 20);
 
 export const attachmentSchema = evidenceFileSchema.extend({
   /** The file on the device, until the server has it. */
@@ -64,7 +62,7 @@ export function createEvidenceStore(
       }
       const { attachments, uploadAttachment } = get();
       const attachment = {
-        key: `${getUploadPrefix(userId)}${createFileId()}`,
+        key: `${getUploadPrefix(userId)}${createId()}`,
         name: createUniqueName(name, attachments),
         mediaType,
         byteCount,

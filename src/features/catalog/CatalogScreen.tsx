@@ -12,7 +12,7 @@ import { ProductGrid } from './ProductGrid';
 import { ProductGridSkeleton } from './ProductGridSkeleton';
 
 export function CatalogScreen({ reorderCard }: { reorderCard: ReactNode }): ReactElement {
-  const { data: catalog, refetch } = useCatalog();
+  const { data: catalog } = useCatalog();
   const [typedQuery, setTypedQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const query = useDeferredValue(typedQuery);
@@ -50,7 +50,6 @@ export function CatalogScreen({ reorderCard }: { reorderCard: ReactNode }): Reac
         filterKey={JSON.stringify([query, filters])}
         banner={isFiltered ? null : reorderCard}
         onClear={isFiltered ? clearFilters : undefined}
-        onRefresh={refetch}
       />
     );
   }

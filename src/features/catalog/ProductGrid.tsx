@@ -4,13 +4,13 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatCount } from '../../../contracts/format';
 import type { Catalog } from '../../core/catalog/Catalog';
+import { useCatalogRefresh } from '../../core/catalog/useCatalogRefresh';
 import { PriceNotice } from '../../core/prices/PriceNotice';
 import { usePrices } from '../../core/prices/usePrices';
 import { Button } from '../../ui/Button';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { usePullToRefresh } from '../../ui/usePullToRefresh';
 import type { ProductMatch } from './filterProducts';
 import { getPriceStatus } from './PriceLabel';
 import { ProductCard } from './ProductCard';
@@ -24,7 +24,6 @@ interface ProductGridProps {
   banner: ReactNode;
   /** Given while a search or filter is active. */
   onClear: (() => void) | undefined;
-  onRefresh: () => Promise<unknown>;
 }
 
 export function ProductGrid({
@@ -34,14 +33,11 @@ export function ProductGrid({
   filterKey,
   banner,
   onClear,
-  onRefresh,
 }: ProductGridProps): ReactElement {
   const navigation = useNavigation();
   const prices = usePrices();
   const priceStatus = getPriceStatus(prices);
-  const refreshControl = usePullToRefresh(() =>
-    Promise.all([onRefresh(), prices.isEnabled && prices.refetch()]),
-  );
+  const refreshControl = useCatalogRefresh();
   const listRef = useRef<FlashListRef<ProductMatch>>(null);
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);

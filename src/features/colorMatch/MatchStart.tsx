@@ -3,8 +3,11 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { AppError } from '../../../contracts/errors';
+import { shadeMatchSchema } from '../../../contracts/shadeMatches';
 import { useCatalog } from '../../core/catalog/useCatalog';
 import { LockedState } from '../../core/components/LockedState';
+import { useOwnDocumentsQuery } from '../../core/firebase/useOwnDocumentsQuery';
+import { usePagedQuery } from '../../core/firebase/usePagedQuery';
 import { useAccess, useIsOnline } from '../../core/session/sessionHooks';
 import { Card } from '../../ui/Card';
 import { Footer } from '../../ui/Footer';
@@ -20,7 +23,6 @@ import { AllowanceCard } from './AllowanceCard';
 import { PastMatchCard } from './PastMatchCard';
 import { PhotoTips } from './PhotoTips';
 import { StartMatchButton } from './StartMatchButton';
-import { usePastMatches } from './usePastMatches';
 
 interface MatchStartProps {
   /** The client that "Save to client" preselects. */
@@ -92,7 +94,8 @@ function EmptyHistory({ isLoaded, error, onRetry }: EmptyHistoryProps): ReactEle
 function SignedInStart({ clientId }: MatchStartProps): ReactElement {
   const navigation = useNavigation();
   const catalog = useCatalog().data;
-  const { data: matches, error, retry, loadNextPage } = usePastMatches();
+  const matchesQuery = useOwnDocumentsQuery('shadeMatches', 'createdAt');
+  const { data: matches, error, retry, loadMore } = usePagedQuery(matchesQuery, shadeMatchSchema);
   const refreshControl = usePullToRefresh(retry);
   return (
     <>
@@ -110,7 +113,7 @@ function SignedInStart({ clientId }: MatchStartProps): ReactElement {
         ListEmptyComponent={
           <EmptyHistory isLoaded={matches !== undefined} error={error} onRetry={retry} />
         }
-        onEndReached={loadNextPage}
+        onEndReached={loadMore}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         tabIndex={0}

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { nanoid } from 'nanoid/non-secure';
 import { useEffect, useState } from 'react';
 import { getUploadPrefix } from '../../../contracts/media';
 import { analyzePhoto, type MatchOutcome } from '../../../contracts/shadeMatches';
+import { createId } from '../../core/createId';
 import type { LocalFile } from '../../core/services/deviceServices';
 import { useAccount } from '../../core/session/sessionHooks';
 
@@ -17,7 +17,7 @@ interface PhotoAnalysis {
 /** Uploads and analyzes `photo` on mount. Retries reuse the upload key, so a match counts once. */
 export function usePhotoAnalysis(photo: LocalFile): PhotoAnalysis {
   const { userId, mediaStore, callFunction } = useAccount();
-  const [uploadKey] = useState(() => `${getUploadPrefix(userId ?? '')}${nanoid()}.jpg`);
+  const [uploadKey] = useState(() => `${getUploadPrefix(userId ?? '')}${createId()}.jpg`);
   const [uploadFraction, setUploadFraction] = useState(0);
   const { data, error, mutate } = useMutation({
     mutationFn: async () => {

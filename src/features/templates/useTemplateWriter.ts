@@ -1,9 +1,8 @@
-import { doc, runTransaction, serverTimestamp, type Transaction } from 'firebase/firestore';
-import { commonErrors } from '../../../contracts/errors';
+import { doc, serverTimestamp } from 'firebase/firestore';
 import type { TemplateContent } from '../../../contracts/templates';
-import { toAppError } from '../../core/firebase/documents';
+import { useCommitWrite } from '../../core/firebase/useCommitWrite';
 import { useServices } from '../../core/services/ServicesContext';
-import { useAccount, useIsOnline } from '../../core/session/sessionHooks';
+import { useAccount } from '../../core/session/sessionHooks';
 
 interface TemplateWriter {
   saveTemplate: (content: TemplateContent, sourceOrderId: string | null) => Promise<void>;
@@ -13,20 +12,8 @@ interface TemplateWriter {
 export function useTemplateWriter(templateId: string): TemplateWriter {
   const { firestore } = useServices();
   const { userId } = useAccount();
-  const isOnline = useIsOnline();
+  const commitWrite = useCommitWrite();
   const reference = doc(firestore, 'templates', templateId);
-
-  // A plain write never settles without the server. A transaction fails, so the screen can say so.
-  async function commitWrite(write: (transaction: Transaction) => unknown): Promise<void> {
-    if (!isOnline) {
-      throw commonErrors.create('offline', `Writing ${reference.path} needs a connection`);
-    }
-    await runTransaction(firestore, async transaction => void write(transaction)).catch(
-      (error: unknown) => {
-        throw toAppError(error);
-      },
-    );
-  }
 
   return {
     saveTemplate: (content, sourceOrderId) =>

@@ -52,8 +52,12 @@ async function fetchChangedDocuments<Value extends HashedDocument>(
     return cached;
   }
   const queries = unchanged.length === 0 ? [documents] : createIdQueries(documents, changedIds);
-  const snapshots = await Promise.all(queries.map(each => getDocsFromServer(each)));
-  const changed = snapshots.flatMap(({ docs }) => docs.map(each => parseDocument(each, schema)));
+  const snapshots = await Promise.all(
+    queries.map(documentQuery => getDocsFromServer(documentQuery)),
+  );
+  const changed = snapshots.flatMap(({ docs }) =>
+    docs.map(snapshot => parseDocument(snapshot, schema)),
+  );
   return [...unchanged, ...changed];
 }
 

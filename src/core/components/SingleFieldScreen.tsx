@@ -40,12 +40,12 @@ export function SingleFieldScreen({
     defaultValues: { value: initialValue },
   });
   const { mutate, isPending, isSuccess, error } = useMutation({ mutationFn: onSubmit });
-  const submit = handleSubmit(({ value }) => mutate(value));
+  const submitForm = handleSubmit(({ value }) => mutate(value));
 
   return (
     <Screen
       title={title}
-      footer={<Button label={submitLabel} isBusy={isPending} onPress={submit} />}
+      footer={<Button label={submitLabel} isBusy={isPending} onPress={submitForm} />}
     >
       <ScrollContent>
         <Intro {...intro} />
@@ -55,7 +55,7 @@ export function SingleFieldScreen({
           name="value"
           autoFocus
           enterKeyHint="done"
-          onSubmitEditing={isPending ? undefined : () => submit()}
+          onSubmitEditing={isPending ? undefined : () => submitForm()}
         />
         {error && <Notice tone="danger" message={getUserMessage(error)} />}
         {children}

@@ -10,18 +10,22 @@ export function PriceNotice(): ReactElement | null {
   const { data: priceList, dataUpdatedAt, error, isFetching, refetch } = usePrices();
   const access = useAccess();
   const isOnline = useIsOnline();
-  const age = priceList && `Prices are from ${formatDistanceToNowStrict(dataUpdatedAt)} ago.`;
+  const ageMessage =
+    priceList && `Prices are from ${formatDistanceToNowStrict(dataUpdatedAt)} ago.`;
   const actions = [{ label: 'Refresh prices', isBusy: isFetching, onPress: () => void refetch() }];
 
   if (!isOnline) {
     return (
-      <Notice icon="wifi-off" message={`You’re offline. ${age ?? 'This is the saved catalog.'}`} />
+      <Notice
+        icon="wifi-off"
+        message={`You’re offline. ${ageMessage ?? 'This is the saved catalog.'}`}
+      />
     );
   }
   if (error) {
     return (
       <Notice
-        message={`${age ?? 'Prices didn’t load.'} ${getUserMessage(error)}`}
+        message={`${ageMessage ?? 'Prices didn’t load.'} ${getUserMessage(error)}`}
         actions={actions}
       />
     );

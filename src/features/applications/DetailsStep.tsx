@@ -40,9 +40,9 @@ export function DetailsStep({
     [subscribe, answerStore],
   );
 
-  const submit = handleSubmit(() => answerStore.setState({ step: 'evidence' }));
+  const submitForm = handleSubmit(() => answerStore.setState({ step: 'evidence' }));
   return (
-    <StepScreen draft={draft} footer={<Button label="Continue" onPress={submit} />}>
+    <StepScreen draft={draft} footer={<Button label="Continue" onPress={submitForm} />}>
       <ScrollContent>
         <Intro title="Tell us about you" />
         <FormField
@@ -80,7 +80,7 @@ export function DetailsStep({
             autoCapitalize="characters"
             autoCorrect={false}
             enterKeyHint="next"
-            onSubmitEditing={() => submit()}
+            onSubmitEditing={() => submitForm()}
           />
         )}
         {license && isRegistryCountry && isRegistryState(stateField.value) && (

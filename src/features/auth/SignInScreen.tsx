@@ -25,7 +25,7 @@ export function SignInScreen({ route }: ScreenProps<AuthRoutes['SignIn']>): Reac
   const codeRequest = useMutation({
     mutationFn: (email: string) => callFunction(requestCode, { email }),
   });
-  const submit = handleSubmit(({ email }) =>
+  const submitForm = handleSubmit(({ email }) =>
     // A callback passed to `mutate` does not run after the user has left the screen.
     codeRequest.mutate(email, {
       onSuccess: () =>
@@ -36,7 +36,9 @@ export function SignInScreen({ route }: ScreenProps<AuthRoutes['SignIn']>): Reac
   return (
     <Screen
       title="Sign in"
-      footer={<Button label="Email me a code" isBusy={codeRequest.isPending} onPress={submit} />}
+      footer={
+        <Button label="Email me a code" isBusy={codeRequest.isPending} onPress={submitForm} />
+      }
     >
       <ScrollContent>
         <Intro
@@ -55,7 +57,7 @@ export function SignInScreen({ route }: ScreenProps<AuthRoutes['SignIn']>): Reac
           autoCorrect={false}
           autoFocus
           enterKeyHint="send"
-          onSubmitEditing={codeRequest.isPending ? undefined : () => submit()}
+          onSubmitEditing={codeRequest.isPending ? undefined : () => submitForm()}
         />
         {codeRequest.error && <Notice tone="danger" message={getUserMessage(codeRequest.error)} />}
       </ScrollContent>

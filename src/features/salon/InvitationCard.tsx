@@ -35,7 +35,7 @@ export function InvitationCard({
       confirmLabel: 'Decline invitation',
       isDestructive: true,
       successMessage: 'Invitation declined',
-      run: () => callFunction(declineInvitation, { invitationId }),
+      sendRequest: () => callFunction(declineInvitation, { invitationId }),
     });
   }
 

@@ -23,7 +23,7 @@ export function OtherSalons({ salons, canSwitch, confirmAction }: OtherSalonsPro
       message: 'This salon and its clients are kept. Its open invitations are canceled.',
       confirmLabel: 'Switch salon',
       successMessage: `You’re now in ${name}`,
-      run: () => callFunction(switchSalon, { salonId }),
+      sendRequest: () => callFunction(switchSalon, { salonId }),
     });
   }
 

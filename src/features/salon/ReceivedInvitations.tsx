@@ -30,7 +30,8 @@ export function ReceivedInvitations({
         : `You’ll leave ${salon.name} and lose access to its clients.`,
       confirmLabel: 'Join team',
       successMessage: `You joined ${salonName}`,
-      run: () => callFunction(acceptInvitation, { invitationId }).then(() => onJoined(salonId)),
+      sendRequest: () =>
+        callFunction(acceptInvitation, { invitationId }).then(() => onJoined(salonId)),
     });
   }
 

@@ -39,7 +39,7 @@ export function SalonDetails(props: SalonDetailsProps): ReactElement {
       confirmLabel: 'Leave',
       isDestructive: true,
       successMessage: `You left ${salon.name}`,
-      run: () => callFunction(leaveSalon, {}),
+      sendRequest: () => callFunction(leaveSalon, {}),
     });
   }
 

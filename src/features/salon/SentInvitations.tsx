@@ -27,7 +27,7 @@ export function SentInvitations({
       confirmLabel: 'Cancel invitation',
       isDestructive: true,
       successMessage: 'Invitation canceled',
-      run: () => callFunction(cancelInvitation, { invitationId }),
+      sendRequest: () => callFunction(cancelInvitation, { invitationId }),
     });
   }
 

@@ -33,7 +33,7 @@ export function TeamMemberScreen({ route }: ScreenProps<SalonRoutes['TeamMember'
       message: 'You stay on the team with the same clients. Only the new owner can undo this.',
       confirmLabel: 'Transfer ownership',
       successMessage: `${name} now owns the salon`,
-      run: () => callFunction(transferOwnership, request).then(closeScreen),
+      sendRequest: () => callFunction(transferOwnership, request).then(closeScreen),
     });
   }
 
@@ -44,7 +44,7 @@ export function TeamMemberScreen({ route }: ScreenProps<SalonRoutes['TeamMember'
       confirmLabel: 'Remove',
       isDestructive: true,
       successMessage: `${name} was removed`,
-      run: () => callFunction(removeMember, request).then(closeScreen),
+      sendRequest: () => callFunction(removeMember, request).then(closeScreen),
     });
   }
 

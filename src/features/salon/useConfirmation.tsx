@@ -9,7 +9,7 @@ export interface ConfirmedAction {
   confirmLabel: string;
   isDestructive?: boolean;
   successMessage: string;
-  run: () => Promise<unknown>;
+  sendRequest: () => Promise<unknown>;
 }
 
 export type ConfirmAction = (action: ConfirmedAction) => void;
@@ -20,7 +20,7 @@ export function useConfirmation(): { confirmAction: ConfirmAction; sheet: ReactE
   const [action, setAction] = useState<ConfirmedAction | null>(null);
   const [isVisible, setIsVisible] = useState(false);
   const { mutate, isPending } = useMutation({
-    mutationFn: ({ run }: ConfirmedAction) => run(),
+    mutationFn: ({ sendRequest }: ConfirmedAction) => sendRequest(),
     onSuccess: (_result, { successMessage }) => showToast(successMessage),
     onError: showErrorToast,
     onSettled: () => setIsVisible(false),

@@ -16,6 +16,7 @@ import {
   storePricePageSchema,
   unlinkAccountResponseSchema,
 } from '../../../contracts/storeApi';
+import { describeRequestError } from './describeRequestError';
 import type { StoreClient } from './StoreClient';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
@@ -66,7 +67,7 @@ export function createHttpStoreClient({
       if (error instanceof HTTPError && error.response.status === 404 && hasResourceId(path)) {
         throw commonErrors.create('not_found', `Store resource ${path} does not exist.`);
       }
-      const reason = signal.aborted ? `timeout after ${timeoutMs} ms` : describeFailure(error);
+      const reason = signal.aborted ? `timeout after ${timeoutMs} ms` : describeRequestError(error);
       throw createUnavailableError(path, reason);
     }
   }
@@ -184,16 +185,6 @@ function getResourcePath(collection: string, id: string): string {
 /** A 404 on a collection means a wrong `baseUrl`, not an unknown ID. */
 function hasResourceId(path: string): boolean {
   return path.includes('/');
-}
-
-function describeFailure(error: unknown): string {
-  if (error instanceof HTTPError) {
-    return `status ${error.response.status}`;
-  }
-  if (error instanceof z.ZodError) {
-    return `invalid reply at "${error.issues[0]?.path.join('.')}"`;
-  }
-  return error instanceof Error ? error.name : 'unknown error';
 }
 
 /** Has no `cause`: ky's errors hold the request, with the API key and the customer's details. */

@@ -2,6 +2,7 @@ import { AwsV4Signer } from 'aws4fetch';
 import ky, { HTTPError } from 'ky';
 import { AppError, commonErrors } from '../../../contracts/errors';
 import { MAX_UPLOAD_BYTE_COUNT, mediaErrors } from '../../../contracts/media';
+import { bindBodyToSignal } from './bindBodyToSignal';
 import { describeRequestError } from './describeRequestError';
 import type { ObjectStorage } from './ObjectStorage';
 import {
@@ -107,9 +108,8 @@ export function createS3Storage(settings: S3Settings): ObjectStorage {
     const signal = AbortSignal.timeout(timeoutMs);
     try {
       const retry = { limit: 1, maxRetryAfter: 1000 };
-      return await parseResponse(
-        await ky(url, { method, headers, body, signal, retry, timeout: false }),
-      );
+      const response = await ky(url, { method, headers, body, signal, retry, timeout: false });
+      return await parseResponse(bindBodyToSignal(response, signal));
     } catch (error) {
       if (error instanceof AppError) {
         throw error;

@@ -1,5 +1,8 @@
 import ky from 'ky';
 import { z } from 'zod';
+import { AppError } from '../../../../contracts/errors';
+import { bindBodyToSignal } from '../../services/bindBodyToSignal';
+import { describeRequestError } from '../../services/describeRequestError';
 import type { ReferenceShade } from '../../services/ShadeAnalyzer';
 import { analysisErrors } from './analysisErrors';
 
@@ -59,13 +62,17 @@ function buildRequestBody(model: string, jpeg: Uint8Array, shortlist: Shortlist)
   };
 }
 
+function createProviderError(reason: string): AppError {
+  return analysisErrors.create('vision_provider_failed', `Vision request failed: ${reason}`);
+}
+
 function parseVerdict(responseBody: unknown): VisionVerdict {
   const [choice] = completionSchema.parse(responseBody).choices;
   if (!choice?.message.content || choice.message.refusal) {
-    throw new Error('Completion has a refusal or no content.');
+    throw createProviderError('the completion has a refusal or no content');
   }
   if (choice.finish_reason === 'length' || choice.finish_reason === 'content_filter') {
-    throw new Error(`Completion has finish_reason ${choice.finish_reason}.`);
+    throw createProviderError(`finish_reason=${choice.finish_reason}`);
   }
   return verdictSchema.parse(JSON.parse(choice.message.content));
 }
@@ -86,14 +93,9 @@ export async function requestVisionVerdict(
       timeout: false,
       signal,
     });
-    // Once ky's request is garbage collected, the signal no longer aborts response.json().
-    const body = response.body?.pipeThrough(new TransformStream(), { signal });
-    return parseVerdict(await new Response(body).json());
+    return parseVerdict(await bindBodyToSignal(response, signal).json());
   } catch (error) {
-    // Only the message is kept: a ky error holds the request, with the API key and the photo.
-    throw analysisErrors.create(
-      'vision_provider_failed',
-      `Vision request failed: ${String(error)}`,
-    );
+    // No `cause`: a ky error holds the API key and the photo, and a parse error quotes the reply.
+    throw error instanceof AppError ? error : createProviderError(describeRequestError(error));
   }
 }

@@ -17,6 +17,9 @@ const MANIFEST_PATH = 'catalog/meta';
 /** Keeps a batch of large products under Firestore's 10 MiB request limit. */
 const BATCH_SIZE = 25;
 
+/** A sync holds the whole catalog in memory and decodes several reference photos at once. */
+export const CATALOG_SYNC_OPTIONS = { memory: '1GiB', timeoutSeconds: 540 } as const;
+
 type CollectionName = keyof CatalogManifest;
 
 interface Change {

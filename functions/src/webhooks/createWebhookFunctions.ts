@@ -5,7 +5,7 @@ import {
   WEBHOOK_SIGNATURE_HEADER,
   type StoreWebhook,
 } from '../../../contracts/storeApi';
-import { syncCatalog } from '../catalog/syncCatalog';
+import { CATALOG_SYNC_OPTIONS, syncCatalog } from '../catalog/syncCatalog';
 import { syncOrder } from '../orders/syncOrder';
 import type { FunctionGroup } from '../platform/FunctionGroup';
 import type { GetServices, ServerServices } from '../services/ServerServices';
@@ -44,7 +44,8 @@ export function createWebhookFunctions(getServices: GetServices): FunctionGroup 
 
     // A failed event is not retried: the scheduled syncs pick up the same change.
     processStoreEvent: onDocumentCreated(
-      { document: 'storeEvents/{eventId}', timeoutSeconds: 540 },
+      // The default of 80 concurrent events could hold more catalogs than fit in memory.
+      { document: 'storeEvents/{eventId}', ...CATALOG_SYNC_OPTIONS, concurrency: 8 },
       async ({ data: snapshot }) => {
         try {
           await handleStoreEvent(getServices(), storeWebhookSchema.parse(snapshot?.data()));

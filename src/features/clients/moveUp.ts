@@ -7,7 +7,7 @@ import { formatCount } from '../../../contracts/format';
 import type { Catalog } from '../../core/catalog/Catalog';
 import type { ClientProfile } from './sync/ClientProfile';
 
-export const DUE_SOON_DAY_COUNT = 14;
+const DUE_SOON_DAY_COUNT = 14;
 
 /** Wefts and tapes move up after 6–8 weeks, and K-tips are replaced after 12–20. */
 const MOVE_UP_WEEKS: Record<Method, number | null> = {

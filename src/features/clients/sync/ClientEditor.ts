@@ -5,8 +5,9 @@ import type {
   EntryKind,
   EntryValues,
 } from '../../../../contracts/clients';
+import { createId } from '../../../core/createId';
 import type { ClientSync } from './ClientSync';
-import { createId, listChangedFields, pickValues, type Edit } from './edits';
+import { listChangedFields, pickValues, type Edit } from './edits';
 
 type EditDraft = Pick<Edit, 'action' | 'salonId' | 'clientId' | 'entryId' | 'kind'> &
   Partial<Pick<Edit, 'values' | 'baseValues'>>;

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { clientErrors } from '../../../../contracts/clients';
 import { idSchema } from '../../../../contracts/common';
+import { createId } from '../../../core/createId';
 import type { DeviceStorage, StoredValue } from '../../../core/storage/DeviceStorage';
 import { REJECTION_REASONS, type RejectionReason } from './ClientRemote';
-import { createId, editSchema, type Edit } from './edits';
+import { editSchema, type Edit } from './edits';
 
 const rejectionSchema = z.object({ edit: editSchema, reason: z.enum(REJECTION_REASONS) });
 export type Rejection = z.infer<typeof rejectionSchema>;

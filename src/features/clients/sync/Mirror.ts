@@ -3,7 +3,7 @@ import { entrySchema, type ClientDocument, type Entry } from '../../../../contra
 import { idSchema } from '../../../../contracts/common';
 import type { DeviceStorage, StoredValue } from '../../../core/storage/DeviceStorage';
 
-export const SHARD_COUNT = 32;
+const SHARD_COUNT = 32;
 const SHARD_INDEXES = Array.from({ length: SHARD_COUNT }, (_, index) => index);
 
 const manifestSchema = z.object({ salonId: idSchema, cursor: z.number(), isComplete: z.boolean() });

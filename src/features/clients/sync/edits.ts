@@ -1,4 +1,3 @@
-import { customAlphabet } from 'nanoid/non-secure';
 import { z } from 'zod';
 import {
   ENTRY_KINDS,
@@ -9,8 +8,6 @@ import {
   type Entry,
 } from '../../../../contracts/clients';
 import { idSchema } from '../../../../contracts/common';
-
-export const createId = customAlphabet('0123456789abcdefghijklmnopqrstuvwxyz', 20);
 
 /** One change to one entry. */
 export const editSchema = z.object({

@@ -2,8 +2,16 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from './ConfirmSheet';
 
+interface DiscardGuardProps {
+  isActive: boolean;
+  message?: string;
+}
+
 /** Asks before the screen is left while `isActive`. */
-export function DiscardGuard({ isActive }: { isActive: boolean }): ReactElement {
+export function DiscardGuard({
+  isActive,
+  message = 'They haven’t been saved.',
+}: DiscardGuardProps): ReactElement {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
@@ -11,7 +19,7 @@ export function DiscardGuard({ isActive }: { isActive: boolean }): ReactElement 
     <ConfirmSheet
       isVisible={blockedAction !== null}
       title="Discard changes?"
-      message="They haven’t been saved."
+      message={message}
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive

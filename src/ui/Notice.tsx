@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { spacing } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -23,6 +24,7 @@ export function Notice({
   actions,
 }: NoticeProps): ReactElement {
   const isDanger = tone === 'danger';
+  useAnnouncement(isDanger ? message : undefined);
   return (
     <Card
       tone={tone}

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -32,13 +33,16 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const animationDurationMs = useReducedMotion() ? 1 : 220;
+  // `onModalHide` fires before iOS has dismissed the modal, and `onDismiss` exists only on iOS.
+  const hiddenProps =
+    Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: () => onHidden?.() };
   return (
     <Modal
       aria-label={title}
       isVisible={isVisible}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      {...hiddenProps}
       animationInTiming={animationDurationMs}
       animationOutTiming={animationDurationMs}
       backdropTransitionInTiming={animationDurationMs}

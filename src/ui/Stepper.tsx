@@ -105,7 +105,7 @@ export function Stepper({
     const digits = text.replace(/\D/g, '');
     setIsTextEmpty(digits === '');
     if (Number(digits) > max) {
-      showToast(`You can order up to ${max} of one item.`);
+      showToast(`The most you can enter is ${max}.`);
     }
     if (Number(digits) >= min) {
       onChange(Math.min(max, Number(digits)));

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Column } from './Stack';
 import { MAX_FONT_SCALE, Text } from './Text';
 import { colors, fonts, radii } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -21,6 +22,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       <Text variant="captionStrong">{label}</Text>
@@ -45,7 +47,7 @@ export function TextField({
         ]}
       />
       {error ? (
-        <Text role="alert" variant="caption" color="danger">
+        <Text role="alert" aria-live="polite" variant="caption" color="danger">
           {error}
         </Text>
       ) : null}

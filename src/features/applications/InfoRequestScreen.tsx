@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -10,7 +9,7 @@ import {
 import { getUserMessage } from '../../../contracts/errors';
 import { useAccount, useIsOnline } from '../../core/session/sessionHooks';
 import { Button } from '../../ui/Button';
-import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { DiscardGuard } from '../../ui/DiscardGuard';
 import { Intro } from '../../ui/Intro';
 import { SectionLabel } from '../../ui/ListGroup';
 import { Notice } from '../../ui/Notice';
@@ -26,7 +25,6 @@ import { ReviewerNote } from './ReviewerNote';
 
 /** The status screen for `needs_info`: the reviewer's note, and the form that answers it. */
 export function InfoRequestScreen({ application }: { application: Application }): ReactElement {
-  const navigation = useNavigation();
   const scope = useAccount();
   const isOnline = useIsOnline();
   const [evidenceStore] = useState(() =>
@@ -37,7 +35,6 @@ export function InfoRequestScreen({ application }: { application: Application })
   );
   const evidence = useStore(evidenceStore, state => state.attachments);
   const [reply, setReply] = useState('');
-  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
   const answer = useMutation({
     mutationFn: () =>
       scope.callFunction(answerInfoRequest, { applicationId: application.id, evidence, reply }),
@@ -47,7 +44,6 @@ export function InfoRequestScreen({ application }: { application: Application })
     ({ key }) => !application.evidence.some(file => file.key === key),
   );
   const hasAnswer = hasNewFile || reply.trim() !== '';
-  usePreventRemove(hasAnswer && !answer.isSuccess, ({ data }) => setExitAction(data.action));
 
   const { icon, title, message } = STAGE_CONTENT.needs_info;
   return (
@@ -83,15 +79,9 @@ export function InfoRequestScreen({ application }: { application: Application })
           multiline
         />
       </ScrollContent>
-      <ConfirmSheet
-        isVisible={exitAction !== null}
-        title="Leave without sending?"
+      <DiscardGuard
+        isActive={hasAnswer && !answer.isSuccess}
         message="Our team hasn’t received your new files or message."
-        confirmLabel="Leave"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={() => exitAction && navigation.dispatch(exitAction)}
-        onClose={() => setExitAction(null)}
       />
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { customAlphabet } from 'nanoid/non-secure';
 import { z } from 'zod';
 import {
   checkoutErrors,
@@ -9,6 +8,7 @@ import {
 } from '../../../contracts/checkout';
 import { idSchema } from '../../../contracts/common';
 import { defineErrors } from '../../../contracts/errors';
+import { createId } from '../../core/createId';
 import type { AccountScope } from '../../core/session/AccountScope';
 import type { StoredValue } from '../../core/storage/DeviceStorage';
 import { listCheckoutLines } from './checkoutLines';
@@ -36,8 +36,6 @@ const ATTEMPT_ID: StoredValue<string> = {
   formatVersion: 1,
   schema: idSchema,
 };
-
-const createAttemptId = customAlphabet('0123456789abcdefghijklmnopqrstuvwxyz', 24);
 
 export type StartResult = CreateCheckoutResponse | { status: 'empty' };
 
@@ -75,7 +73,7 @@ export async function startCheckout(
     return { status: 'empty' };
   }
   const pending = await scope.storage.read(PENDING_CHECKOUT);
-  const attemptId = (await scope.storage.read(ATTEMPT_ID)) ?? createAttemptId();
+  const attemptId = (await scope.storage.read(ATTEMPT_ID)) ?? createId();
   await writeValue(scope, ATTEMPT_ID, attemptId);
 
   const pendingCheckoutId = pending?.checkoutId ?? null;

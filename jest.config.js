@@ -15,9 +15,23 @@ const UNTRANSPILED_PACKAGES = [
   'ky',
 ];
 
+// Global lookups are slow in Jest's sandbox, so the most used ones are passed to each module.
+const sandboxInjectedGlobals = [
+  'Array',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Set',
+  'String',
+  'Symbol',
+];
+
 /** Server code, dev tooling and security rules. */
 const nodeProject = {
   displayName: 'node',
+  sandboxInjectedGlobals,
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{contracts,functions/src,dev,tests/rules,tests/functions}/**/*.test.ts'],
   modulePathIgnorePatterns: ['<rootDir>/(build|.cache)/'],
@@ -39,6 +53,7 @@ const nodeProject = {
 /** The phone's component tree, rendered with the React Native test renderer. */
 const appProject = {
   displayName: 'app',
+  sandboxInjectedGlobals,
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/{src,tests/acceptance,tests/screens}/**/*.test.{ts,tsx}'],
   modulePathIgnorePatterns: ['<rootDir>/(build|.cache)/'],

@@ -58,6 +58,8 @@ async function createCliEnvironment(): Promise<NodeJS.ProcessEnv> {
     NO_UPDATE_NOTIFIER: '1',
     METADATA_SERVER_DETECTION: 'none',
     npm_config_offline: 'true',
+    // In a run of minutes, Java's optimizing compiler costs more processor time than it saves.
+    JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
     FUNCTIONS_DISCOVERY_TIMEOUT: '90',
     FUNCTIONS_EMULATOR_PARALLEL: String(MAX_CONCURRENT_INVOCATIONS),
   };

@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { setTimeout } from 'node:timers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { WEBHOOK_SIGNATURE_HEADER, type StoreWebhook } from '../../../contracts/storeApi';
 import type { CustomerSettings } from './controlSchemas';
 import { DEV_STORE_WEBHOOK_SECRET } from './credentials';
@@ -9,7 +9,7 @@ const CATALOG_COALESCING_MS = 300;
 const DELIVERY_COUNTS = { normal: 1, dropped: 0, duplicated: 2 };
 
 export class WebhookSender {
-  private catalogTimer: NodeJS.Timeout | null = null;
+  private pendingCatalogWebhook: Promise<void> | null = null;
 
   constructor(private readonly webhookUrl: string) {}
 
@@ -38,9 +38,9 @@ export class WebhookSender {
   }
 
   announceCatalogChange(): void {
-    this.catalogTimer ??= setTimeout(() => {
-      this.catalogTimer = null;
+    this.pendingCatalogWebhook ??= sleep(CATALOG_COALESCING_MS, null, { ref: false }).then(() => {
+      this.pendingCatalogWebhook = null;
       void this.send({ topic: 'catalog.updated' });
-    }, CATALOG_COALESCING_MS).unref();
+    });
   }
 }

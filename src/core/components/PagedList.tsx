@@ -47,10 +47,7 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={
         isOnline ? null : (
           <View style={styles.item}>
-            <Notice
-              icon="wifi-off"
-              message="You’re offline. This list will catch up when you’re back."
-            />
+            <Notice icon="wifi-off" message="You’re offline. This list may be out of date." />
           </View>
         )
       }

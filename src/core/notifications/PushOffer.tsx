@@ -42,7 +42,7 @@ export function PushOffer(): ReactElement | null {
           <Column isFlexible>
             <Text variant="bodyStrong">Know when it ships</Text>
             <Text variant="caption" color="textSecondary">
-              Get a notification at each step, up to your door.
+              Get a notification at each step.
             </Text>
           </Column>
         </Row>

@@ -32,7 +32,9 @@ interface ItemLinkProps {
 function ItemLink({ item, unitPrice }: ItemLinkProps): ReactElement {
   const navigation = useNavigation();
   const { product, variant } = item;
-  const details = [getItemOptions(item), variant.shadeCode, unitPrice && `${unitPrice}\u00a0each`];
+  // Without "#", a shade code such as 2 reads as a quantity.
+  const shadeCode = variant.shadeCode && `#${variant.shadeCode}`;
+  const details = [getItemOptions(item), shadeCode, unitPrice && `${unitPrice}\u00a0each`];
   return (
     <Touchable
       role="link"

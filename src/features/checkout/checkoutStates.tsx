@@ -56,9 +56,14 @@ export function ConfirmingState(): ReactElement {
   return (
     <Column isFlexible gap="lg" aria-live="polite" style={styles.confirming}>
       <ActivityIndicator aria-hidden size="large" color={colors.gold} />
-      <Text role="heading" variant="subtitle" isCentered>
-        Confirming your order
-      </Text>
+      <Column gap="sm">
+        <Text role="heading" variant="subtitle" isCentered>
+          Confirming your order
+        </Text>
+        <Text color="textSecondary" isCentered>
+          We’re checking your payment with the store.
+        </Text>
+      </Column>
     </Column>
   );
 }

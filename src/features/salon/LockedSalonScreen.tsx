@@ -37,7 +37,7 @@ export function LockedSalonScreen(): ReactElement {
         <LockedState
           requirement="proAccess"
           icon="storefront-outline"
-          title="One client book for the whole team"
+          title="Your team’s client book"
           message="With Pro Access you get a salon of your own, and can invite teammates to share its clients."
         />
       )}

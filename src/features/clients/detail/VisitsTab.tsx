@@ -35,9 +35,12 @@ function MoveUpCard({ profile, catalog }: TabProps): ReactElement | null {
         </Row>
         {moveUpDate && <Text variant="subtitle">{format(moveUpDate, 'EEEE, MMM d')}</Text>}
         {install && (
-          <Text variant="caption" color="textSecondary">
-            Last install: {describeLines(install.lines)}
-          </Text>
+          <Column>
+            <Text variant="captionStrong">Last install</Text>
+            <Text variant="caption" color="textSecondary">
+              {describeLines(install.lines)}
+            </Text>
+          </Column>
         )}
       </Column>
       {install && (
@@ -74,7 +77,7 @@ function VisitCard({ visit, profile, catalog }: TabProps & { visit: Visit }): Re
           </Row>
         );
       })}
-      <Byline entry={visit} profile={profile} />
+      <Byline entry={visit} profile={profile} isDateHidden />
     </TouchableCard>
   );
 }

@@ -9,7 +9,7 @@ import { IconTile } from '../../../ui/IconTile';
 import { Column } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
-import { describeAuthorship } from '../entryText';
+import { describeAuthorship, getAuthorName } from '../entryText';
 import { PendingMark } from '../PendingMark';
 import type { ClientProfile } from '../sync/ClientProfile';
 
@@ -38,13 +38,20 @@ export function EmptyTab({ icon, title, message }: EmptyTabProps): ReactElement 
   );
 }
 
+interface BylineProps {
+  entry: Entry;
+  profile: ClientProfile;
+  /** Omits the creation date, for a card that shows its own date. */
+  isDateHidden?: boolean;
+}
+
 /** Says who wrote `entry` and when, and marks it while an edit of it is waiting. */
-export function Byline({ entry, profile }: { entry: Entry; profile: ClientProfile }): ReactElement {
+export function Byline({ entry, profile, isDateHidden }: BylineProps): ReactElement {
   const { userId } = useAccount();
   return (
     <Column>
       <Text variant="caption" color="textSecondary">
-        {describeAuthorship(entry, userId)}
+        {isDateHidden ? getAuthorName(entry, userId) : describeAuthorship(entry, userId)}
       </Text>
       {profile.pendingEntryIds.includes(entry.id) && <PendingMark />}
     </Column>

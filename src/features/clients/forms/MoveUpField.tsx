@@ -41,7 +41,7 @@ export function MoveUpField({ weeks, onChange }: MoveUpFieldProps): ReactElement
       ) : (
         <Text variant="caption" color="textSecondary">
           {weeks === null
-            ? 'Every 8 weeks for wefts and tapes, and every 16 for K-tips.'
+            ? 'K-tips every 16 weeks, wefts and tapes every 8.'
             : 'This client won’t appear in Due soon.'}
         </Text>
       )}

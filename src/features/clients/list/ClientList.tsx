@@ -30,7 +30,7 @@ export function ClientList({ summaries, query, header, onSelect }: ClientListPro
     return (
       <EmptyState
         icon="magnify"
-        title="No client matches"
+        title="No matching clients"
         message="Try part of a name, phone number, email address or shade."
       />
     );

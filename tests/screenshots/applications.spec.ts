@@ -79,6 +79,7 @@ test('evidence and review', async ({ page, context }) => {
 
   await press(page, 'Remove timetable.pdf');
   await press(page, /^Retry/);
+  await expectText(page, '1 KB · Uploaded');
   await press(page, 'Continue');
   await capture(page, 'application-review');
 

@@ -1,9 +1,10 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { addFault, createProUser, createUser, firestore } from '../support/backend';
 import { expectText, openApp, openTab, press, test } from '../support/browser';
 import { capture } from '../support/capture';
 import { createDarkPhoto, createHairPhoto, createMatch, setQuota } from '../support/shadeMatches';
+import { scrollBy } from './scrollBy';
 
 async function openColorMatch(page: Page, user: { id: string }) {
   await openApp(page, user);
@@ -105,8 +106,9 @@ test('past matches', async ({ page, context }) => {
   await firestore.doc(`shadeMatches/${id}`).update({ confirmedShadeCode });
   await openColorMatch(page, user);
   await expectText(page, '7 of 10 analyses left');
-  await page.getByText('Not confirmed yet').last().scrollIntoViewIfNeeded();
-  await page.waitForSelector('img[src*="/matches/"]', { state: 'attached' });
+  await expectText(page, 'Not confirmed yet');
+  await scrollBy(page, 2000);
+  await expect(page.locator('img[src*="/matches/"]')).toHaveCount(3);
   await capture(page, 'match-history');
 
   await press(page, /^Color match/);
@@ -121,7 +123,7 @@ test('past matches', async ({ page, context }) => {
   await press(page, 'Back');
 
   await setQuota(user, { used: 10 });
-  await page.getByText('Find the shade from a photo').scrollIntoViewIfNeeded();
+  await scrollBy(page, -2000);
   await expectText(page, 'You’ve used all 10 analyses');
   await capture(page, 'match-exhausted');
 

@@ -4,6 +4,7 @@ import { createProUser, createUser, getVariant, storeControl } from '../support/
 import { expectText, openApp, openTab, press, test } from '../support/browser';
 import { capture } from '../support/capture';
 import { createLines, createOrder, createTemplate } from '../support/orders';
+import { scrollBy } from './scrollBy';
 
 const RESTOCK_LINES = ['VW-B427-20', 'VW-B427-22', 'TI-2-22', 'KT-F350-20'].map(sku => ({
   variantId: getVariant(sku).id,
@@ -30,8 +31,7 @@ test('orders and notifications', async ({ page, context }) => {
   await press(page, /^Unread: Order #\d+ shipped/);
   await expectText(page, 'Save as template');
   await capture(page, 'order');
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, 2000);
+  await scrollBy(page, 2000);
   await capture(page, 'order-totals');
   await press(page, 'Back');
   await press(page, 'Back');

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
 import { colors, radii } from './tokens';
 
 interface ThumbnailProps {
-  /** The cream well shows alone while the image loads, and when there is none. */
+  /** Without a URL, the cream well shows a placeholder icon. */
   url: string | null | undefined;
   width?: number | '100%';
   height?: number | '100%';
@@ -19,12 +20,21 @@ export function Thumbnail({
 }: ThumbnailProps): ReactElement {
   return (
     <View aria-hidden style={[styles.well, { width, height, borderRadius: radius }]}>
-      {url ? <Image source={{ uri: url }} resizeMode="cover" style={styles.image} /> : null}
+      {url ? (
+        <Image source={{ uri: url }} resizeMode="cover" style={styles.image} />
+      ) : (
+        <Icon name="image-outline" color="borderStrong" />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  well: { backgroundColor: colors.imageWell, overflow: 'hidden' },
+  well: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.imageWell,
+    overflow: 'hidden',
+  },
   image: { width: '100%', height: '100%' },
 });

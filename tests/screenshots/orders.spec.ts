@@ -130,6 +130,7 @@ test('empty states', async ({ page }) => {
 });
 
 test('locked states', async ({ page }) => {
+  await openApp(page);
   await page.goto('/orders/1');
   await expectText(page, 'Sign in to see this order');
   await capture(page, 'order-guest');

@@ -1,7 +1,9 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { colors, spacing } from '../../ui/tokens';
 import type { LineNotice } from '../catalog/useFillBag';
 
 const PREVIEW_LABEL_COUNT = 3;
@@ -29,11 +31,20 @@ export function LineListNotice({
       />
       {isTruncated && (
         <Sheet title={title} isVisible={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
-          {labels.map((label, index) => (
-            <Text key={index}>{label}</Text>
-          ))}
+          {/* A keyboard can scroll the sheet only if its content takes focus. */}
+          <View tabIndex={0}>
+            {labels.map((label, index) => (
+              <Text key={index} style={styles.label}>
+                {label}
+              </Text>
+            ))}
+          </View>
         </Sheet>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { paddingVertical: spacing.md, borderTopWidth: 1, borderColor: colors.border },
+});

@@ -62,7 +62,7 @@ function PasteListForm({ catalog }: { catalog: Catalog }): ReactElement {
     const { additions } = preview;
     const footer = (
       <Row gap="sm">
-        <Button label="Edit list" variant="secondary" onPress={() => setPreview(null)} />
+        <Button label="Edit list" variant="secondary" isFlexible onPress={() => setPreview(null)} />
         <Button
           label={`Add ${formatCount(additions.length, 'item')}`}
           isFlexible

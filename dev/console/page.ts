@@ -15,7 +15,7 @@ const STYLES = `
   td, th { padding: 7px 12px 7px 0; border-top: 1px solid #E7E1D6; text-align: left; }
   th, small, .muted { color: #6B625E; font-weight: 400; }
   a { color: #8B6A1E; font-weight: 600; text-decoration: none; }
-  form { display: inline-flex; flex-wrap: wrap; gap: 8px; align-items: end; }
+  form { display: inline-flex; vertical-align: bottom; flex-wrap: wrap; gap: 8px; align-items: end; }
   label { display: grid; font-size: 12px; color: #6B625E; }
   input, select, textarea, button { padding: 7px 12px; border: 1px solid #C9C0B2; border-radius: 10px; font: inherit; background: #FFF; }
   button { border-color: #0F0F0F; background: #0F0F0F; color: #FFF; cursor: pointer; }

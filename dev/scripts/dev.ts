@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { getLoopbackUrl, METRO_PORT } from '../addresses';
+import { DEV_HOST, getLoopbackUrl, METRO_PORT } from '../addresses';
 import { assertPortsFree } from '../backend/prerequisites';
 import { runScript, startProcess } from '../backend/runScript';
 import { startBackend } from '../backend/startBackend';
@@ -21,7 +21,7 @@ runScript(async () => {
   await seedTestAccounts(createDevServices());
   await startLivePreview();
   if (isMetroEnabled) {
-    startProcess('npx', ['react-native', 'start', '--no-interactive'], {
+    startProcess('npx', ['react-native', 'start', '--no-interactive', `--host=${DEV_HOST}`], {
       stdio: ['ignore', 'ignore', 'inherit'],
     });
   }

@@ -44,5 +44,5 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', padding: spacing.xxl, gap: spacing.xl },
+  content: { justifyContent: 'center', paddingHorizontal: spacing.xxl, gap: spacing.xl },
 });

@@ -63,5 +63,5 @@ export function StepScreen({
 }
 
 const styles = StyleSheet.create({
-  progress: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  progress: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { MAX_LINE_QUANTITY } from '../../../contracts/lines';
 import { createLine, getItemTitle, type CatalogItem } from '../../core/catalog/Catalog';
 import { formatPrice, usePrices } from '../../core/prices/usePrices';
@@ -10,11 +11,15 @@ import { Row } from '../../ui/Stack';
 import { Stepper } from '../../ui/Stepper';
 import { showToast } from '../../ui/toast';
 
+/** Below this width, the total goes on the button's second line. */
+const MIN_WIDTH_FOR_SINGLE_LINE = 375;
+
 export function AddToBagBar({ item }: { item: CatalogItem }): ReactElement {
   const navigation = useNavigation();
   const { bagStore } = useAccount();
   const [quantity, setQuantity] = useState(1);
   const total = formatPrice(usePrices().data, item.variant.id, quantity);
+  const separator = useWindowDimensions().width < MIN_WIDTH_FOR_SINGLE_LINE ? '\n' : ' · ';
 
   function addToBag(): void {
     const { cappedLines, rejectedLines } = bagStore
@@ -46,7 +51,7 @@ export function AddToBagBar({ item }: { item: CatalogItem }): ReactElement {
         itemLabel="packs to add"
       />
       <Button
-        label={total ? `Add to bag · ${total}` : 'Add to bag'}
+        label={total ? `Add to bag${separator}${total}` : 'Add to bag'}
         isFlexible
         onPress={addToBag}
       />

@@ -125,6 +125,7 @@ const styles = StyleSheet.create({
   options: { flexWrap: 'wrap', gap: spacing.xs },
   option: {
     flexGrow: 1,
+    maxWidth: '50%',
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.sm,

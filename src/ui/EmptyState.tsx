@@ -14,6 +14,7 @@ interface EmptyStateProps {
   message: string;
   action?: ButtonProps;
   secondaryAction?: ButtonProps;
+  isIllustrationHidden?: boolean;
 }
 
 /** Fills a screen that has nothing else to show: empty, failed, offline or locked. */
@@ -23,10 +24,11 @@ export function EmptyState({
   message,
   action,
   secondaryAction,
+  isIllustrationHidden,
 }: EmptyStateProps): ReactElement {
   return (
     <ScrollContent contentContainerStyle={styles.content}>
-      <Illustration icon={icon} />
+      {!isIllustrationHidden && <Illustration icon={icon} />}
       <Column gap="sm">
         <Text role="heading" variant="subtitle" isCentered>
           {title}

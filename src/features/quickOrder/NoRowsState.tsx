@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { Catalog } from '../../core/catalog/Catalog';
 import { EmptyState } from '../../ui/EmptyState';
 import { filterItems, NO_FILTERS } from './listEntries';
 import { listSectionItems, listSections, SECTION_LABELS } from './sections';
 import type { QuickOrderView } from './useQuickOrderView';
+
+/** Below this window height, the illustration pushes the message under the footer. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 760;
 
 interface NoRowsStateProps {
   catalog: Catalog;
@@ -11,9 +15,11 @@ interface NoRowsStateProps {
 }
 
 export function NoRowsState({ catalog, view }: NoRowsStateProps): ReactElement {
+  const isIllustrationHidden = useWindowDimensions().height < MIN_HEIGHT_FOR_ILLUSTRATION;
   if (view.selectedVariantIds?.length === 0) {
     return (
       <EmptyState
+        isIllustrationHidden={isIllustrationHidden}
         icon="playlist-check"
         title="Nothing selected yet"
         message="Every item that you give a quantity shows here."
@@ -28,6 +34,7 @@ export function NoRowsState({ catalog, view }: NoRowsStateProps): ReactElement {
   if (!matchingSection) {
     return (
       <EmptyState
+        isIllustrationHidden={isIllustrationHidden}
         icon="magnify"
         title="Nothing matches"
         message="Try a shade name, a code like 613, or a SKU."
@@ -37,6 +44,7 @@ export function NoRowsState({ catalog, view }: NoRowsStateProps): ReactElement {
   }
   return (
     <EmptyState
+      isIllustrationHidden={isIllustrationHidden}
       icon="magnify"
       title="Nothing matches here"
       message={`We found it under ${SECTION_LABELS[matchingSection]}.`}

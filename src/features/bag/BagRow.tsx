@@ -93,16 +93,16 @@ export const BagRow = memo(function BagRow({
           />
         </Row>
         {item?.variant.available ? (
-          <Row gap="sm">
+          <Row gap="xs" style={styles.controls}>
             <Stepper
               min={1}
               value={line.quantity}
               itemLabel={getItemLabel(item)}
               onChange={quantity => bagStore.getState().setQuantity(createLine(item, quantity))}
             />
-            <Column isFlexible style={styles.amount}>
+            <Column style={styles.amount}>
               {lineTotal && (
-                <Text variant="bodyStrong" isNumeric numberOfLines={1} adjustsFontSizeToFit>
+                <Text variant="bodyStrong" isNumeric>
                   {lineTotal}
                 </Text>
               )}
@@ -126,5 +126,6 @@ const styles = StyleSheet.create({
   },
   heading: { alignItems: 'flex-start', marginRight: -spacing.sm },
   description: { flex: 1, minHeight: MIN_TOUCH_SIZE },
-  amount: { alignItems: 'flex-end' },
+  controls: { flexWrap: 'wrap' },
+  amount: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -13,6 +13,8 @@ export interface LoopbackServer {
 /** Serves `app` on `port`, or on a free one. `close` also drops requests that a `hang` fault holds open. */
 export async function serveOnLoopback(app: Hono, port = 0): Promise<LoopbackServer> {
   const server = createServer(getRequestListener(app.fetch, { overrideGlobalObjects: false }));
+  // Idle connections stay open, so that a busy test process never writes to a closed one.
+  server.keepAliveTimeout = 0;
   await once(server.listen(port, DEV_HOST), 'listening');
   return {
     url: getLoopbackUrl((server.address() as AddressInfo).port),

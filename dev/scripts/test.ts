@@ -6,7 +6,7 @@ import { startBuiltPreview } from '../backend/startPreview';
 runScript(async () => {
   getChromiumPath();
   await startBackend();
-  const jestExitCode = await runTool(['jest']);
+  const jestExitCode = await runTool(['jest', '--silent']);
   await startBuiltPreview();
   const playwrightExitCode = await runTool(['playwright', 'test', '--project=e2e']);
   return jestExitCode || playwrightExitCode;

@@ -19,6 +19,7 @@ export async function callAs<Request extends z.ZodType, Response extends z.ZodTy
     method: 'POST',
     headers: {
       'content-type': 'application/json',
+      connection: 'close',
       ...(user && { authorization: `Bearer ${createIdToken(user.id)}` }),
     },
     body: JSON.stringify({ data: request }),

@@ -7,6 +7,14 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// A first render can block the process for longer than the emulators keep an idle connection open.
+const nodeFetch = globalThis.fetch;
+globalThis.fetch = (input, init) => {
+  const headers = new Headers(init?.headers ?? input.headers);
+  headers.set('connection', 'close');
+  return nodeFetch(input, { ...init, headers });
+};
+
 // The preset's Modal never reports its dismissal, which iOS does.
 jest.mock('react-native/Libraries/Modal/Modal', () => {
   const { createElement, useEffect, useEffectEvent } = require('react');

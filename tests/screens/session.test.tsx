@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { disableNetwork } from 'firebase/firestore';
 import {
   addFault,
   createEmail,
@@ -81,6 +82,15 @@ test('an offline start shows the saved catalog, and prices with their age', asyn
     await phone.screen.findByText(/^You’re offline\. Prices are from .* ago/),
   ).toBeOnTheScreen();
   expect(phone.screen.getAllByText(WHOLESALE_PRICE)).not.toHaveLength(0);
+});
+
+test('the catalog loads by itself after Firestore lost its connection', async () => {
+  const phone = await launchPhone();
+  await disableNetwork(phone.firebase.firestore);
+
+  await phone.press('Browse as guest');
+
+  expect(await phone.screen.findByText('Browse by shade')).toBeOnTheScreen();
 });
 
 test('corrupt device storage does not stop launch', async () => {

@@ -1,8 +1,9 @@
 import type { QueryClient, UseQueryOptions } from '@tanstack/react-query';
-import type { Firestore } from 'firebase/firestore';
+import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
 import { z } from 'zod';
 import { productDocumentSchema, shadeDocumentSchema } from '../../../contracts/catalog';
 import { MINUTE_MS } from '../../../contracts/durations';
+import { commonErrors } from '../../../contracts/errors';
 import { toAppError } from '../firebase/documents';
 import type { DeviceStorage, StoredValue } from '../storage/DeviceStorage';
 import { buildCatalog, type Catalog } from './Catalog';
@@ -38,14 +39,24 @@ export async function restoreCatalog(
 export function createCatalogQuery(
   firestore: Firestore,
   storage: DeviceStorage,
+  isOnline: boolean,
 ): UseQueryOptions<Catalog> {
+  const isTransient = (error: unknown): boolean =>
+    isOnline && commonErrors.matches(error, 'unreachable');
   return {
     queryKey: CATALOG_QUERY_KEY,
     staleTime: 5 * MINUTE_MS,
+    retry: (failureCount, error) => failureCount === 0 && isTransient(error),
     queryFn: async ({ client }) => {
       const cached = client.getQueryData<Catalog>(CATALOG_QUERY_KEY);
-      const catalog = await fetchCatalog(firestore, cached).catch((error: unknown) => {
-        throw toAppError(error);
+      const catalog = await fetchCatalog(firestore, cached).catch(async (cause: unknown) => {
+        const error = toAppError(cause);
+        if (isTransient(error)) {
+          // After a failed stream, Firestore refuses reads for up to 60 s unless it is reconnected.
+          await disableNetwork(firestore);
+          await enableNetwork(firestore);
+        }
+        throw error;
       });
       if (catalog !== cached) {
         storage.writeCache(STORED_CATALOG, { products: catalog.products, shades: catalog.shades });

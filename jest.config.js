@@ -63,4 +63,4 @@ const appProject = {
   setupFilesAfterEnv: ['<rootDir>/tests/support/setupAppTests.js'],
 };
 
-module.exports = { projects: [nodeProject, appProject], testTimeout: 90_000, maxWorkers: 2 };
+module.exports = { projects: [nodeProject, appProject], testTimeout: 180_000, maxWorkers: 2 };

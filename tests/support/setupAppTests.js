@@ -29,4 +29,6 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
   };
 });
 
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
+// The Firestore emulator occasionally corrupts a listen stream, and the SDK then waits up to 90 s
+// before it reconnects.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 100_000 });
